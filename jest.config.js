@@ -1,0 +1,36 @@
+// A fixed zone west of UTC with daylight saving time exposes code that confuses local and UTC dates.
+process.env.TZ = 'America/Chicago';
+
+/** Tests that import no platform code. They run on the iOS preset only. */
+const PLATFORM_INDEPENDENT_PATHS = [
+  '<rootDir>/src/lib/(content|db|domain|reports|theme)/',
+  '<rootDir>/test/(commands|native)/',
+];
+
+/** @param {'ios' | 'android'} platform */
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: platform === 'android' ? PLATFORM_INDEPENDENT_PATHS : [],
+    setupFilesAfterEnv: ['./test/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^@(assets|dev|modules|test)/(.*)$': '<rootDir>/$1/$2',
+    },
+    // lucide-react-native ships .mjs files.
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(nanoid|d3-|lucide-react-native|'),
+    ),
+  };
+}
+
+module.exports = {
+  // With a cold cache, the first render of a suite transforms every route.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [createProject('ios'), createProject('android')],
+};
