@@ -12,7 +12,7 @@ import walking from './walking.json';
  * Within a domain, the most broadly useful action comes first: the order breaks ranking ties.
  * TypeScript widens JSON literals, so action-library.test.ts validates the asserted type.
  */
-export const ACTIONS = [
+export const ACTIONS: readonly ActionDefinition[] = [
   ...strength,
   ...balance,
   ...walking,
@@ -21,7 +21,7 @@ export const ACTIONS = [
   ...mind,
   ...connection,
   ...doctor,
-] as readonly ActionDefinition[];
+] as ActionDefinition[];
 
 const actionsByKey = new Map(ACTIONS.map((action) => [action.key, action]));
 
