@@ -81,3 +81,18 @@ export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export const PALETTE_KEYS = ['sunrise', 'ocean', 'forest', 'daylight'] as const;
 export type PaletteKey = (typeof PALETTE_KEYS)[number];
+
+export const PRO_FEATURES = [
+  'allDecades',
+  'threeActions',
+  'index',
+  'healthTrends',
+  'weeklyPlan',
+  'scenario',
+  'monthlyReport',
+  'doctorPdf',
+  'familyCard',
+  'export',
+  'unlimitedCoach',
+] as const;
+export type ProFeature = (typeof PRO_FEATURES)[number];

@@ -1,6 +1,7 @@
+import { PRO_FEATURES } from '@/lib/content/taxonomy';
 import { NOW } from '@test/builders';
 
-import { canUseFeature, FREE_ENTITLEMENT, PRO_FEATURES } from './access';
+import { canUseFeature, FREE_ENTITLEMENT } from './access';
 
 function listUsableFeatures(overrides) {
   return PRO_FEATURES.filter((feature) =>

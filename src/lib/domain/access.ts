@@ -1,19 +1,6 @@
-import type { Entitlement } from './entities';
+import type { ProFeature } from '@/lib/content/taxonomy';
 
-export const PRO_FEATURES = [
-  'allDecades',
-  'threeActions',
-  'index',
-  'healthTrends',
-  'weeklyPlan',
-  'scenario',
-  'monthlyReport',
-  'doctorPdf',
-  'familyCard',
-  'export',
-  'unlimitedCoach',
-] as const;
-export type ProFeature = (typeof PRO_FEATURES)[number];
+import type { Entitlement } from './entities';
 
 export const FREE_ENTITLEMENT: Entitlement = {
   isPro: false,

@@ -10,6 +10,12 @@ export type LocalDate = string;
 /** Milliseconds since the Unix epoch. */
 export type Timestamp = number;
 
+/** The dates from `start` up to but not including `end`. Without `end` there is no upper bound. */
+export interface DateRange {
+  start: LocalDate;
+  end?: LocalDate;
+}
+
 /** 0 is Monday and 6 is Sunday. */
 export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6] as const;
 export type WeekdayIndex = (typeof WEEKDAY_INDEXES)[number];
@@ -53,4 +59,16 @@ export function countDaysSince(start: Date | Timestamp, now: Date): number {
 
 export function getAge(birthYear: number, now: Date): number {
   return now.getFullYear() - birthYear;
+}
+
+/** An ascending comparator for `Array.prototype.sort`. */
+export function compareLocalDates(a: LocalDate, b: LocalDate): number {
+  return Number(a > b) - Number(a < b);
+}
+
+export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+
+export function getDayPeriod(date: Date): DayPeriod {
+  if (date.getHours() < 12) return 'morning';
+  return date.getHours() < 18 ? 'afternoon' : 'evening';
 }

@@ -3,6 +3,7 @@ import type { Settings } from './entities';
 export const DEFAULT_SETTINGS: Settings = {
   paletteKey: 'sunrise',
   disclaimerAcceptedAt: null,
+  goalsConfirmed: false,
   setupCompletedAt: null,
   healthConnection: 'disconnected',
   limitations: null,

@@ -4,6 +4,7 @@ import type {
   Domain,
   GoalPresetKey,
   HealthMetric,
+  IndexArea,
   Limitation,
   PaletteKey,
   SafetyTrigger,
@@ -70,6 +71,20 @@ export interface HealthSample {
 
 export type DailyHealthValue = Pick<HealthSample, 'metric' | 'dayDate' | 'value'>;
 
+export const SCORE_KINDS = ['ability', 'index'] as const;
+
+/** The last score computed in one week for an ability domain or an index area. */
+export interface DomainScore {
+  id: string;
+  weekStart: LocalDate;
+  kind: (typeof SCORE_KINDS)[number];
+  domain: Domain | IndexArea;
+  score: number;
+  /** For an ability, the metric with the lowest score. For an index area, the area. */
+  reasonKey: string;
+  computedAt: Timestamp;
+}
+
 export const ACTION_STATES = ['suggested', 'done', 'declined', 'paused'] as const;
 export type ActionState = (typeof ACTION_STATES)[number];
 
@@ -86,7 +101,7 @@ export interface WeeklyAction {
   declineReason: DeclineReason | null;
   /** The days of the week on which the user logged the action, ascending. */
   loggedWeekdays: WeekdayIndex[];
-  /** The user chose the action, by a swap or from a scenario, so recomputing keeps it. */
+  /** The user chose the action from a scenario, so recomputing keeps it. */
   isUserSelected: boolean;
 }
 
@@ -135,6 +150,8 @@ export interface Settings {
   paletteKey: PaletteKey;
   /** Set on Welcome, before a profile exists to hold it. */
   disclaimerAcceptedAt: Timestamp | null;
+  /** The user has continued past the goal picker, so setup resumes at its last step. */
+  goalsConfirmed: boolean;
   setupCompletedAt: Timestamp | null;
   healthConnection: HealthConnectionState;
   /** Null until the user has answered the limitations question. */

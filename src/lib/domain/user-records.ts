@@ -14,7 +14,6 @@ export const RECORD_WINDOW_DAYS = {
   checkResults: 180 + 28,
   checkIns: 13 * 7 + 28,
   healthValues: 14 + 56,
-  safetyPauses: 26 * 7,
   weeklyActions: 53 * 7,
 } as const;
 
@@ -32,7 +31,7 @@ export interface UserRecords {
   latestCheckResults: Partial<Record<CheckResult['type'], CheckResult>>;
   checkIns: CheckIn[];
   healthValues: DailyHealthValue[];
-  /** Also holds older events that a doctor has not cleared. Omits those marked as a mistake. */
+  /** Every event, however old, except those marked as a mistake. */
   safetyPauses: SafetyPause[];
   weeklyActions: WeeklyAction[];
 }

@@ -24,8 +24,10 @@ export interface TrajectoryPoint {
 export interface GoalProjection {
   /** The linked domain with the lowest score. */
   reasonDomain: Domain;
+  /** The unrounded goal score today. */
+  currentScore: number;
   trend: number;
-  /** The point at the goal's `headlineAge`. */
+  /** The point at the next decade start, or at the target age if that is sooner. */
   headline: TrajectoryPoint;
   /** Now, each decade start and the target age, ascending. Includes the points that Pro unlocks. */
   points: TrajectoryPoint[];
@@ -33,9 +35,6 @@ export interface GoalProjection {
 
 export interface GoalTrajectory {
   goal: Goal;
-  /** The weight of each linked domain. The weights sum to 1. */
-  weights: Partial<Record<Domain, number>>;
-  headlineAge: number;
   /** Null when the domains with data hold less than half of the weight. */
   projection: GoalProjection | null;
 }

@@ -1,0 +1,95 @@
+import { type ActionDefinition, DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
+import { ACTIONS, getAction } from '@/lib/content/actions/action-library';
+import type { Domain } from '@/lib/content/taxonomy';
+import { compareLocalDates } from '@/lib/domain/calendar';
+import { isActionAllowed, isExercise } from '@/lib/domain/safety/eligibility';
+import type { UserStatus } from '@/lib/domain/user-status';
+
+import { listRecentActions } from './action-history';
+import { getTargetLevel } from './progression';
+
+/** After a week with a non-exercise action, exercise comes first for this many weeks. */
+const EXERCISE_PRIORITY_WEEKS = 3;
+
+/** Keeps, of each progression, the hardest of `allowedActions` at or below the user's level. */
+function filterByLevel(
+  allowedActions: ActionDefinition[],
+  domain: Domain,
+  user: UserStatus,
+): ActionDefinition[] {
+  const { records, evaluation, weekStart } = user;
+  // Walking has no score without a health store; leg strength is the closest measure.
+  const domainScore =
+    evaluation.domains[domain] ?? (domain === 'walking' ? evaluation.domains.strength : null) ?? 0;
+  const history = records.weeklyActions.filter(
+    (action) => action.weekStart < weekStart || action.state === 'declined',
+  );
+  const progressionKeys = new Set(
+    allowedActions.flatMap(({ progressionKey }) => progressionKey ?? []),
+  );
+
+  const fittingActions = [...progressionKeys].map((progressionKey) => {
+    const targetLevel = getTargetLevel(
+      history.filter(({ actionKey }) => getAction(actionKey).progressionKey === progressionKey),
+      domainScore,
+    );
+    return allowedActions.findLast(
+      (action) =>
+        action.progressionKey === progressionKey && (action.difficultyLevel ?? 1) <= targetLevel,
+    );
+  });
+  return allowedActions.filter(
+    (action) => action.progressionKey === null || fittingActions.includes(action),
+  );
+}
+
+/** The levels of one progression share their position in the rotation. */
+function getRotationKey(action: ActionDefinition): string {
+  return action.progressionKey ?? action.key;
+}
+
+/**
+ * Lists the allowed actions of `domain` that fit the user's level, best first: a level swap that the
+ * user asked for, then exercise if it has priority, then the least recently offered.
+ */
+export function listActionCandidates(
+  domain: Domain,
+  user: UserStatus,
+  excludedKeys: ReadonlySet<string>,
+): ActionDefinition[] {
+  const lastOfferedWeeks = new Map<string, string>();
+  const levelSwapKeys = new Set<string>();
+  for (const { actionKey, weekStart, declineReason } of user.records.weeklyActions) {
+    const rotationKey = getRotationKey(getAction(actionKey));
+    if (weekStart < user.weekStart) lastOfferedWeeks.set(rotationKey, weekStart);
+    else if (declineReason === 'tooHard' || declineReason === 'tooEasy')
+      levelSwapKeys.add(rotationKey);
+  }
+  const hasExercisePriority = listRecentActions(user, EXERCISE_PRIORITY_WEEKS).some(
+    ({ actionKey, rank }) => {
+      const action = getAction(actionKey);
+      return !isExercise(action) && (rank === 1 || action.domains[0] === domain);
+    },
+  );
+
+  const getPriority = (action: ActionDefinition): number => {
+    if (levelSwapKeys.has(getRotationKey(action))) return 2;
+    return hasExercisePriority && isExercise(action) ? 1 : 0;
+  };
+  const getLastOfferedWeek = (action: ActionDefinition): string =>
+    lastOfferedWeeks.get(getRotationKey(action)) ?? '';
+
+  const allowedActions = ACTIONS.filter(
+    (action) =>
+      action.domains[0] === domain &&
+      action.key !== DOCTOR_ACTION_KEY &&
+      isActionAllowed(action, user.eligibility),
+  );
+  return filterByLevel(allowedActions, domain, user)
+    .filter(({ key }) => !excludedKeys.has(key))
+    .sort(
+      (a, b) =>
+        getPriority(b) - getPriority(a) ||
+        compareLocalDates(getLastOfferedWeek(a), getLastOfferedWeek(b)),
+    );
+}

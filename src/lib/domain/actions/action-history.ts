@@ -1,0 +1,60 @@
+import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
+import { ACTIONS, getAction } from '@/lib/content/actions/action-library';
+import { addLocalDays } from '@/lib/domain/calendar';
+import type { WeeklyAction } from '@/lib/domain/entities';
+import { isExercise } from '@/lib/domain/safety/eligibility';
+import type { UserStatus } from '@/lib/domain/user-status';
+
+/** Whole weeks after the week of the decline, so the exclusion lasts at least 28 days. */
+export const DECLINED_ACTION_EXCLUSION_WEEKS = 4;
+export const MAX_CONSECUTIVE_WEEKS = 3;
+
+type HistoryInput = Pick<UserStatus, 'records' | 'weekStart'>;
+
+/** Lists the actions of the `weekCount` weeks before this one that the user did not decline. */
+export function listRecentActions(
+  { records, weekStart }: HistoryInput,
+  weekCount: number,
+): WeeklyAction[] {
+  const firstWeekStart = addLocalDays(weekStart, -7 * weekCount);
+  return records.weeklyActions.filter(
+    (action) =>
+      action.weekStart >= firstWeekStart &&
+      action.weekStart < weekStart &&
+      action.state !== 'declined',
+  );
+}
+
+export function getDeclinedActionKeys({ records, weekStart }: HistoryInput): Set<string> {
+  const firstWeekStart = addLocalDays(weekStart, -7 * DECLINED_ACTION_EXCLUSION_WEEKS);
+  const declinedActions = records.weeklyActions.filter(
+    (action) => action.state === 'declined' && action.weekStart >= firstWeekStart,
+  );
+  return new Set(declinedActions.map(({ actionKey }) => actionKey));
+}
+
+/** Returns the actions offered 3 weeks in a row, and the one-time tasks that are not due again. */
+export function getCooldownActionKeys(input: HistoryInput): Set<string> {
+  const recentKeys = listRecentActions(input, MAX_CONSECUTIVE_WEEKS).map(
+    ({ actionKey }) => actionKey,
+  );
+  const repeatedKeys = recentKeys.filter(
+    (key) => recentKeys.filter((otherKey) => otherKey === key).length >= MAX_CONSECUTIVE_WEEKS,
+  );
+  const completedTasks = input.records.weeklyActions.filter(({ actionKey, state, weekStart }) => {
+    const { repeatIntervalWeeks } = getAction(actionKey);
+    return (
+      state === 'done' &&
+      repeatIntervalWeeks !== null &&
+      addLocalDays(weekStart, 7 * repeatIntervalWeeks) > input.weekStart
+    );
+  });
+  return new Set([...repeatedKeys, ...completedTasks.map(({ actionKey }) => actionKey)]);
+}
+
+/** One non-exercise action always stays undeclined, so that every user has an allowed action. */
+export function canDeclineAction(actionKey: string, input: HistoryInput): boolean {
+  if (actionKey === DOCTOR_ACTION_KEY) return false;
+  const excludedKeys = getDeclinedActionKeys(input).add(actionKey).add(DOCTOR_ACTION_KEY);
+  return ACTIONS.some((action) => !isExercise(action) && !excludedKeys.has(action.key));
+}

@@ -1,0 +1,47 @@
+import { getAction } from '@/lib/content/actions/action-library';
+import type { WeeklyAction } from '@/lib/domain/entities';
+import { clampNumber } from '@/lib/domain/number-input';
+import { MIN_ON_TRACK_SCORE, MIN_STRONG_SCORE } from '@/lib/domain/scoring/projection';
+import { LOW_FUNCTION_MAX_SCORE } from '@/lib/domain/scoring/score-measurement';
+
+const WEEKS_PER_LEVEL_CHANGE = 2;
+
+function getLevel({ actionKey }: WeeklyAction): number {
+  return getAction(actionKey).difficultyLevel ?? 1;
+}
+
+function getStartingLevel(domainScore: number): number {
+  if (domainScore >= MIN_STRONG_SCORE) return 3;
+  return domainScore > LOW_FUNCTION_MAX_SCORE ? 2 : 1;
+}
+
+export function isStarted(action: WeeklyAction): boolean {
+  return action.state === 'done' || action.loggedWeekdays.length > 0;
+}
+
+/**
+ * Returns the level, 1 to 3, to offer next in one progression.
+ *
+ * @param history The progression's ended or declined weekly actions, oldest first.
+ * @param domainScore Sets the first level. Below On Track, only "too easy" leads to level 3.
+ */
+export function getTargetLevel(history: readonly WeeklyAction[], domainScore: number): number {
+  const latest = history.at(-1);
+  if (!latest) return getStartingLevel(domainScore);
+
+  const level = getLevel(latest);
+  if (latest.declineReason === 'tooEasy') return Math.min(3, level + 1);
+  if (latest.declineReason === 'tooHard') return Math.max(1, level - 1);
+
+  const weeksAtLevel = history.slice(
+    history.findLastIndex((action) => getLevel(action) !== level) + 1,
+  );
+  const completedCount = weeksAtLevel.filter(({ state }) => state === 'done').length;
+  const skippedCount = weeksAtLevel
+    .slice(-WEEKS_PER_LEVEL_CHANGE)
+    .filter((action) => action.state === 'suggested' && !isStarted(action)).length;
+  const maxLevel = Math.max(level, domainScore >= MIN_ON_TRACK_SCORE ? 3 : 2);
+
+  if (skippedCount === WEEKS_PER_LEVEL_CHANGE) return Math.max(1, level - 1);
+  return completedCount >= WEEKS_PER_LEVEL_CHANGE ? clampNumber(level + 1, 1, maxLevel) : level;
+}

@@ -1,0 +1,113 @@
+import { DOMAIN_DEFINITIONS } from '@/lib/content/domains';
+import { DOMAIN_LABELS } from '@/lib/content/labels';
+import {
+  CHECK_IN_METRICS,
+  CHECK_TYPES,
+  type CheckType,
+  type Domain,
+  DOMAINS,
+  type NormMetric,
+} from '@/lib/content/taxonomy';
+import { isOneOf } from '@/lib/domain/collections';
+import type { UserProfile } from '@/lib/domain/entities';
+import { formatCount } from '@/lib/domain/format';
+import type { DomainScores, Evaluation } from '@/lib/domain/scoring/evaluation';
+import {
+  getRangePosition,
+  getTypicalRanges,
+  type RangePosition,
+} from '@/lib/domain/scoring/typical-range';
+
+import { formatMetricValue } from './metric-text';
+
+/** Where the user supplies a metric. */
+export type InputStep = CheckType | 'checkIn' | 'health';
+
+export const INPUT_STEP_LABELS: Record<InputStep, string> = {
+  chairStand: 'Do the chair stand',
+  balance4: 'Do the balance check',
+  singleLeg: 'Do the single-leg stand',
+  grip: 'Enter your grip strength',
+  checkIn: 'Do your weekly check-in',
+  health: 'Connect health data',
+};
+
+export const RANGE_POSITION_LABELS: Record<RangePosition, string> = {
+  below: 'below typical for your age',
+  within: 'typical for your age',
+  above: 'above typical for your age',
+};
+
+const INPUT_TEMPLATES: Record<Exclude<NormMetric, 'chairStand'>, (valueText: string) => string> = {
+  balance4: (valueText) => `You held ${valueText} in the balance check.`,
+  singleLeg: (valueText) => `You stood on one leg for ${valueText}.`,
+  grip: (valueText) => `Your grip measured ${valueText}.`,
+  activityDays: (valueText) => `You are active ${valueText} a week.`,
+  strengthSessions: (valueText) => `You do ${valueText} of strength work a week.`,
+  sleepQuality: (valueText) => `You rate your sleep ${valueText}.`,
+  social: (valueText) => `You rate your time with others ${valueText}.`,
+  mood: (valueText) => `You rate your mood ${valueText}.`,
+  steps: (valueText) => `You take ${valueText} on a usual day.`,
+  walkSpeed: (valueText) => `Your usual walking speed is ${valueText}.`,
+  sleepMin: (valueText) => `You sleep about ${valueText} a day.`,
+  restingHr: (valueText) => `Your resting heart rate is ${valueText}.`,
+  flights: (valueText) => `You climb about ${valueText} a day.`,
+};
+
+export function getInputStep(metric: NormMetric): InputStep {
+  if (isOneOf(CHECK_TYPES, metric)) return metric;
+  return isOneOf(CHECK_IN_METRICS, metric) ? 'checkIn' : 'health';
+}
+
+/** Returns the step that would give `domain` a score. */
+export function getDomainInputStep(domain: Domain): InputStep {
+  return getInputStep(DOMAIN_DEFINITIONS[domain].inputs[0].metric);
+}
+
+/** Quotes one of the user's results in a sentence. */
+export function describeInput(
+  metric: NormMetric,
+  value: number,
+  age: number,
+  { sex, units }: Pick<UserProfile, 'sex' | 'units'>,
+): string {
+  if (metric !== 'chairStand')
+    return INPUT_TEMPLATES[metric](formatMetricValue(metric, value, units));
+  const position = getRangePosition(value, getTypicalRanges(metric, { age, sex }));
+  return `${formatCount(value, 'chair stand')} is ${RANGE_POSITION_LABELS[position]}.`;
+}
+
+/** Returns the input of `domain` with the lowest score, or null when it has no data. */
+export function findReasonInput(
+  domain: Domain,
+  inputs: Evaluation['inputs'],
+): { metric: NormMetric; value: number } | null {
+  const scoredInputs = DOMAIN_DEFINITIONS[domain].inputs.flatMap(({ metric }) => {
+    const input = inputs[metric];
+    return input ? [{ metric, ...input }] : [];
+  });
+  return scoredInputs.sort((a, b) => a.score - b.score)[0] ?? null;
+}
+
+/** Returns the "why" line of a domain score, or the step that would produce a score. */
+export function describeDomain(
+  domain: Domain,
+  { inputs, age }: Evaluation,
+  profile: Pick<UserProfile, 'sex' | 'units'>,
+): string {
+  const input = findReasonInput(domain, inputs);
+  if (input) return describeInput(input.metric, input.value, age, profile);
+  const step = getDomainInputStep(domain);
+  return step === 'health'
+    ? 'This needs 5 days of steps from your phone’s health data.'
+    : `${INPUT_STEP_LABELS[step]} to get a score.`;
+}
+
+export function describeStrongestDomain(domains: DomainScores): string {
+  const [strongest, runnerUp] = DOMAINS.filter((domain) => domains[domain] !== null).sort(
+    (a, b) => (domains[b] ?? 0) - (domains[a] ?? 0),
+  );
+  return strongest && runnerUp
+    ? `${DOMAIN_LABELS[strongest]} is your strongest`
+    : 'Each check fills in a petal';
+}
