@@ -1,0 +1,107 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { type Database, initializeDatabase } from '@/lib/db/database';
+import { FREE_ENTITLEMENT } from '@/lib/domain/access';
+import type { Entitlement } from '@/lib/domain/entities';
+import type { Services } from '@/lib/services/services';
+
+import {
+  type AppState,
+  recomputeAppState,
+  type TransactionContext,
+  type UserState,
+} from './app-state';
+
+export interface StoreState extends AppState {
+  /** Increases with each committed command. History queries reload when it changes. */
+  revision: number;
+  /** The message of the error banner, in the user's words. */
+  errorMessage: string | null;
+}
+
+/** The first parameter of every command. */
+export interface Runtime {
+  services: Services;
+  database: Database;
+  store: StoreApi<StoreState>;
+}
+
+interface CommandOptions {
+  /** Also replace this week's actions that the user has not started. */
+  shouldRerank?: boolean;
+  /** Written to the entitlement store as the last step of the transaction. */
+  entitlementChanges?: Partial<Entitlement>;
+}
+
+function runTransaction<Result>(
+  { services, database }: Pick<Runtime, 'services' | 'database'>,
+  callback: (context: TransactionContext) => Result,
+): Result {
+  return database.transaction((transaction) =>
+    callback({ transaction, now: services.clock.getNow(), createId: services.createId }),
+  );
+}
+
+/** An unreadable record starts the app on the free tier until the store is next verified. */
+function readCachedEntitlement({ entitlementStore }: Services): Entitlement {
+  try {
+    return entitlementStore.read() ?? FREE_ENTITLEMENT;
+  } catch {
+    return FREE_ENTITLEMENT;
+  }
+}
+
+/** Opens and migrates the database and loads the state. Throws on failure, and resets nothing. */
+export function createRuntime(services: Services): Runtime {
+  const database = services.openDatabase();
+  initializeDatabase(database);
+  const entitlement = readCachedEntitlement(services);
+  const state = runTransaction({ services, database }, (context) =>
+    recomputeAppState(context, entitlement, false),
+  );
+  return {
+    services,
+    database,
+    store: createStore<StoreState>(() => ({ ...state, revision: 0, errorMessage: null })),
+  };
+}
+
+/**
+ * Runs `write` and the recompute in one transaction, then updates the store. If either throws, the
+ * database and the store stay unchanged. `write` must be synchronous.
+ */
+export function runCommand<Result>(
+  runtime: Runtime,
+  write: (context: TransactionContext) => Result,
+  { shouldRerank = false, entitlementChanges }: CommandOptions = {},
+): Result {
+  const entitlement = { ...runtime.store.getState().entitlement, ...entitlementChanges };
+  const { result, state } = runTransaction(runtime, (context) => {
+    const outcome = {
+      result: write(context),
+      state: recomputeAppState(context, entitlement, shouldRerank),
+    };
+    if (entitlementChanges) runtime.services.entitlementStore.write(entitlement);
+    return outcome;
+  });
+  // Unchanged parts keep their identity, so components that select them do not render again.
+  runtime.store.setState((previous) =>
+    replaceEqualDeep(previous, { ...previous, ...state, revision: previous.revision + 1 }),
+  );
+  return result;
+}
+
+/** Recomputes for the current time. This rolls the week over and expires old inputs. */
+export function refreshAppState(runtime: Runtime): void {
+  runCommand(runtime, () => undefined);
+}
+
+export function getUserState({ user }: AppState): UserState {
+  if (!user) throw new Error('state.user is null because setup is not complete');
+  return user;
+}
+
+export function setErrorMessage({ store }: Runtime, errorMessage: string | null): void {
+  store.setState({ errorMessage });
+}
