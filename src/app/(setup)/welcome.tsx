@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Landscape } from '@/components/illustrations/landscape';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/column';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { WELLNESS_NOTICE } from '@/lib/content/labels';
+import { acceptDisclaimer } from '@/lib/state/commands/setup';
+import { useCommand } from '@/lib/state/use-command';
+import { createStylesHook } from '@/lib/theme/theme';
+import { SPACING } from '@/lib/theme/tokens';
+
+export default function WelcomeScreen(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const accept = useCommand(acceptDisclaimer);
+
+  function startSetup(): void {
+    if (accept().ok) router.navigate('/setup/profile');
+  }
+
+  return (
+    <ScrollView
+      bounces={false}
+      contentContainerStyle={[styles.screen, { paddingBottom: insets.bottom + SPACING.md }]}
+    >
+      <View style={styles.illustration}>
+        <Landscape variant="cover" surface="background" />
+      </View>
+      <Column style={styles.content}>
+        <Column gap="xs">
+          <Text variant="cardTitle" color="primary">
+            Spryway
+          </Text>
+          <Text role="heading" variant="display">
+            {'Keep doing\nwhat you love'}
+          </Text>
+          <Text color="textSecondary">
+            Pick what you want to keep doing. Get one small step each week.
+          </Text>
+        </Column>
+        <Notice icon={Stethoscope} message={WELLNESS_NOTICE} />
+        <Button label="Continue" onPress={startSetup} />
+      </Column>
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ gutter }) => ({
+  screen: { flexGrow: 1, gap: SPACING.sm },
+  illustration: { flexGrow: 1, minHeight: 260 },
+  content: { width: '100%', maxWidth: 680, alignSelf: 'center', paddingHorizontal: gutter },
+}));

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type TimelineNode, TrajectoryTimeline } from '@/components/charts/trajectory-timeline';
+import { joinLabel } from '@/components/ui/accessibility';
+import { Card } from '@/components/ui/card';
+import { navigateToTab } from '@/components/ui/navigation';
+import { Text } from '@/components/ui/text';
+import { NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
+import { formatOutlookHeadline, getOutlook } from '@/lib/domain/explanations/outlook';
+import { ESTIMATE_NOTICE, formatAgeLabel } from '@/lib/domain/explanations/trajectory-text';
+import { getTrajectoryRows, listDecadeAges } from '@/lib/domain/scoring/trajectory';
+import { useAppState, useUser } from '@/lib/state/context';
+import { createStylesHook } from '@/lib/theme/theme';
+import { SPACING } from '@/lib/theme/tokens';
+
+/** The first answer on Home: where the user is heading. */
+export function OutlookCard(): ReactNode {
+  const styles = useStyles();
+  const { evaluation } = useUser();
+  const canSeeAllDecades = useAppState((state) => state.access.allDecades);
+  const outlook = getOutlook(evaluation);
+
+  const allRows = outlook
+    ? getTrajectoryRows(outlook.points, evaluation.age, canSeeAllDecades)
+    : [evaluation.age, ...listDecadeAges(evaluation.age)].map((age) => ({ age, point: null }));
+  const rows = allRows
+    .slice(0, canSeeAllDecades ? 4 : 3)
+    .map(({ age, point }) => ({
+      label: formatAgeLabel(age, evaluation.age),
+      status: point?.status,
+    }));
+  const nodes = rows.map(({ label, status }): TimelineNode => ({
+    label,
+    state: status ?? (outlook ? 'locked' : 'unknown'),
+  }));
+
+  const headline = outlook ? formatOutlookHeadline(outlook) : 'Your path starts here';
+  const detail = outlook
+    ? joinLabel(
+        outlook.status === 'AtRisk' ? 'This week’s action can help' : outlook.detail,
+        `${ESTIMATE_NOTICE}.`,
+      )
+    : `${NO_DATA_LABEL} for an estimate yet.`;
+  const timelineText = rows.map(
+    ({ label, status }) => status && `${label}: ${STATUS_LABELS[status]}`,
+  );
+
+  return (
+    <Card
+      label={joinLabel(headline, detail, ...timelineText)}
+      onPress={() => navigateToTab('/trajectory')}
+      style={styles.card}
+    >
+      <TrajectoryTimeline nodes={nodes} />
+      <View style={styles.text}>
+        {outlook ? (
+          <Text variant="headline">
+            {outlook.prefix}{' '}
+            <Text variant="headline" color={outlook.status}>
+              {STATUS_LABELS[outlook.status]}
+            </Text>{' '}
+            {outlook.suffix}
+          </Text>
+        ) : (
+          <Text variant="headline">{headline}</Text>
+        )}
+        <Text variant="secondary">{detail}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ cardPadding }) => ({
+  card: { gap: 0, padding: 0 },
+  text: { paddingHorizontal: cardPadding, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+}));

@@ -1,0 +1,112 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Lock from 'lucide-react-native/icons/lock';
+import { Fragment, type ReactNode } from 'react';
+
+import { navigateToDomain } from '@/components/abilities/domain-card';
+import { InputStepButton } from '@/components/abilities/input-step-button';
+import { TrajectoryChart } from '@/components/charts/trajectory-chart';
+import { DOMAIN_ICONS, getGoalIcon } from '@/components/icons';
+import { getGroupProps, joinLabel } from '@/components/ui/accessibility';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { CardHeader } from '@/components/ui/card-header';
+import { Chip } from '@/components/ui/chip';
+import { Column } from '@/components/ui/column';
+import { Divider } from '@/components/ui/divider';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { DOMAIN_LABELS, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
+import type { Goal } from '@/lib/domain/entities';
+import {
+  describeStatusReason,
+  formatAgeLabel,
+  listMissingSteps,
+} from '@/lib/domain/explanations/trajectory-text';
+import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
+import type { GoalProjection, GoalTrajectory } from '@/lib/domain/scoring/evaluation';
+import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
+import { useAppState, useUser } from '@/lib/state/context';
+
+import { StatusChip } from './status-chip';
+
+function ProjectionDetails({
+  goal,
+  projection,
+}: {
+  goal: Goal;
+  projection: GoalProjection;
+}): ReactNode {
+  const currentAge = useUser().evaluation.age;
+  const canSeeAllDecades = useAppState((state) => state.access.allDecades);
+  const rows = getTrajectoryRows(projection.points, currentAge, canSeeAllDecades);
+  const visiblePoints = rows.flatMap(({ point }) => point ?? []);
+  const { reasonDomain } = projection;
+
+  return (
+    <>
+      <TrajectoryChart ages={rows.map(({ age }) => age)} points={visiblePoints} />
+      {rows.map(({ age, point }) => {
+        const label =
+          formatAgeLabel(age, currentAge) + (age === goal.targetAge ? ', your target' : '');
+        const reason = point && describeStatusReason(point, reasonDomain, currentAge);
+        return (
+          <Fragment key={age}>
+            <Divider />
+            <Column
+              gap="xs"
+              {...getGroupProps(
+                joinLabel(
+                  label,
+                  point ? STATUS_LABELS[point.status] : 'Locked, part of Spryway Pro',
+                  reason,
+                ),
+              )}
+            >
+              <Row spaced>
+                <Text variant="bodyStrong">{label}</Text>
+                {point ? <StatusChip status={point.status} /> : <Chip icon={Lock} label="Pro" />}
+              </Row>
+              {reason ? <Text variant="secondary">{reason}</Text> : null}
+            </Column>
+          </Fragment>
+        );
+      })}
+      {visiblePoints.some(({ status }) => status === 'AtRisk') && (
+        <Button
+          variant="outline"
+          icon={DOMAIN_ICONS[reasonDomain].icon}
+          label={`${DOMAIN_LABELS[reasonDomain]}: what helps`}
+          onPress={() => navigateToDomain(reasonDomain)}
+        />
+      )}
+    </>
+  );
+}
+
+export function GoalTrajectoryCard({ goal, projection }: GoalTrajectory): ReactNode {
+  const { records, evaluation } = useUser();
+  const icon = getGoalIcon(goal.presetKey);
+
+  return (
+    <Card tint={icon.color}>
+      <CardHeader
+        {...icon}
+        title={getGoalTitle(goal, records.profile.units)}
+        subtitle={`Until age ${goal.targetAge}`}
+      />
+      {projection ? (
+        <ProjectionDetails goal={goal} projection={projection} />
+      ) : (
+        <>
+          <Row>
+            <Chip icon={CircleDashed} label={NO_DATA_LABEL} />
+          </Row>
+          <Text variant="secondary">A few minutes will show where this goal is heading.</Text>
+          {listMissingSteps(goal, evaluation.domains).map((step) => (
+            <InputStepButton key={step} step={step} />
+          ))}
+        </>
+      )}
+    </Card>
+  );
+}
