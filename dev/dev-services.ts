@@ -1,0 +1,54 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite';
+import { openDatabaseSync } from 'expo-sqlite';
+import { Platform } from 'react-native';
+
+import { createId } from '@/lib/services/create-id';
+import { createNativeCueService } from '@/lib/services/cues/native-cue-service';
+import { createNativeDeviceServices } from '@/lib/services/device/native-device-services';
+import type { Services } from '@/lib/services/services';
+import { createRuntime } from '@/lib/state/runtime';
+
+import { createBrowserEnvironment } from './browser-environment';
+import { createSharedFakes, type FakeServices } from './fake-services';
+import { injectStorageFaults } from './fake-storage';
+import { loadSampleUser } from './samples/load-sample-user';
+import { SAMPLE_USERS, type SampleKey } from './samples/sample-users';
+
+/** What differs between the dev entry on a phone and in the browser. */
+export interface DevEnvironment {
+  services: Pick<Services, 'openDatabase'> & Partial<FakeServices>;
+  /** Saves the state that would not survive a reload by itself. */
+  persistState: () => Promise<void>;
+  sampleKey?: SampleKey;
+  showsMenu: boolean;
+}
+
+export interface DevSetup extends DevEnvironment {
+  services: FakeServices;
+}
+
+const PHONE_ENVIRONMENT: DevEnvironment = {
+  services: { openDatabase: () => drizzle(openDatabaseSync('preview.db')) },
+  persistState: () => Promise.resolve(),
+  showsMenu: true,
+};
+
+export async function createDevSetup(): Promise<DevSetup> {
+  const fakes = createSharedFakes();
+  const environment =
+    Platform.OS === 'web' ? await createBrowserEnvironment(fakes) : PHONE_ENVIRONMENT;
+  const services: FakeServices = {
+    ...createNativeDeviceServices(),
+    createId,
+    cues: createNativeCueService(),
+    ...fakes,
+    ...environment.services,
+    openDatabase: injectStorageFaults(environment.services.openDatabase, fakes.storage),
+  };
+
+  if (environment.sampleKey) {
+    loadSampleUser(createRuntime(services), services, SAMPLE_USERS[environment.sampleKey]);
+    await environment.persistState();
+  }
+  return { ...environment, services };
+}
