@@ -1,0 +1,46 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+const { defineConfig } = require('@playwright/test');
+
+const PORT = 8090;
+
+function findChromium() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) =>
+      ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+    )
+    .find(existsSync);
+  if (!executablePath)
+    throw new Error('No chromium executable is on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+module.exports = defineConfig({
+  testDir: 'test/layout',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 300_000,
+  reporter: 'dot',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+  },
+  webServer: {
+    command: `npx expo start dev --web --no-dev --port ${PORT}`,
+    port: PORT,
+    reuseExistingServer: !process.env.CI,
+    timeout: 180_000,
+    env: {
+      BROWSER: 'none',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_UNSTABLE_HEADLESS: '1',
+    },
+  },
+  projects: [
+    { name: 'layout', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.spec.ts' },
+  ],
+});

@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { type PropsWithChildren, useEffect } from 'react';
+import { BackHandler } from 'react-native';
+
+import { AppProviders } from '@/components/shell/app-providers';
+import { useRuntime } from '@/lib/state/context';
+
+import type { TestRuntime } from './test-runtime';
+import type { TestServices } from './test-services';
+
+type Name = string | RegExp;
+
+let backHandlers: (() => boolean | null | undefined)[] = [];
+
+/** Advances the fake timers, and with them the clock, then settles promises and renders. */
+export async function advanceTime(milliseconds = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+/**
+ * Launches the real router over the database of `services`, as a cold start would. The result's
+ * `runtime` is the one that the rendered app uses.
+ */
+export async function renderApp({ services }: { services: TestServices }, initialUrl = '/') {
+  const onRuntime = jest.fn();
+  backHandlers = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    backHandlers.unshift(handler);
+    return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
+  });
+
+  function RuntimeProbe() {
+    const runtime = useRuntime();
+    useEffect(() => void onRuntime(runtime), [runtime]);
+    return null;
+  }
+  function Wrapper({ children }: PropsWithChildren) {
+    return (
+      <AppProviders services={services}>
+        {children}
+        <RuntimeProbe />
+      </AppProviders>
+    );
+  }
+
+  const { getPathname, unmount } = renderRouter('./src/app', { initialUrl, wrapper: Wrapper });
+  await advanceTime(1);
+  return { services, getPathname, unmount, runtime: onRuntime.mock.lastCall?.[0] as TestRuntime };
+}
+
+export async function pressControl(role: string, name: Name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(1);
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export function enterText(label: Name, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function pressAndroidBack() {
+  act(() => void backHandlers.some((handler) => handler()));
+  await advanceTime(1);
+}
+
+export async function setAppActive(services: TestServices, isActive: boolean) {
+  act(() => services.emitAppState(isActive));
+  await advanceTime(1);
+}
