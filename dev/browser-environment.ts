@@ -12,6 +12,7 @@ import { emulateFontScale, emulateSafeAreaInsets } from './emulate-device';
 import { getFakeModes, setFakeModes } from './fake-modes';
 import type { SharedFakes } from './fake-services';
 import { SAMPLE_KEYS } from './samples/sample-users';
+import { FakeTimePicker } from './fake-time-picker';
 
 const STORAGE_KEY = 'spryway-preview';
 
@@ -55,6 +56,7 @@ export async function createBrowserEnvironment(fakes: SharedFakes): Promise<DevE
     ...applyUrlOptions(fakes),
     services: {
       openDatabase: () => database,
+      TimePicker: FakeTimePicker,
       screenReader: {
         isEnabled: () => Promise.resolve(false),
         announce: () => undefined,

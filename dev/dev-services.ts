@@ -13,6 +13,9 @@ import { createSharedFakes, type FakeServices } from './fake-services';
 import { injectStorageFaults } from './fake-storage';
 import { loadSampleUser } from './samples/load-sample-user';
 import { SAMPLE_USERS, type SampleKey } from './samples/sample-users';
+import { nativeFileService } from '@/lib/services/files/native-file-service';
+import { NativeTimePicker } from '@/lib/services/reminders/native-time-picker';
+import { createBrowserFileService } from './browser-files';
 
 /** What differs between the dev entry on a phone and in the browser. */
 export interface DevEnvironment {
@@ -34,13 +37,15 @@ const PHONE_ENVIRONMENT: DevEnvironment = {
 };
 
 export async function createDevSetup(): Promise<DevSetup> {
+  const isBrowser = Platform.OS === 'web';
   const fakes = createSharedFakes();
-  const environment =
-    Platform.OS === 'web' ? await createBrowserEnvironment(fakes) : PHONE_ENVIRONMENT;
+  fakes.files.delegate = isBrowser ? createBrowserFileService() : nativeFileService;
+  const environment = isBrowser ? await createBrowserEnvironment(fakes) : PHONE_ENVIRONMENT;
   const services: FakeServices = {
     ...createNativeDeviceServices(),
     createId,
     cues: createNativeCueService(),
+    TimePicker: NativeTimePicker,
     ...fakes,
     ...environment.services,
     openDatabase: injectStorageFaults(environment.services.openDatabase, fakes.storage),

@@ -5,6 +5,7 @@ import { createSharedFakes } from '@dev/fake-services';
 import { injectStorageFaults } from '@dev/fake-storage';
 
 import { NOW } from './builders';
+import { FakeTimePicker } from '@dev/fake-time-picker';
 
 const sqlJsPromise = initSqlJs();
 
@@ -28,6 +29,7 @@ export async function createTestServices(databaseBytes?: Uint8Array) {
     sqlLogger,
     openDatabase: injectStorageFaults(() => drizzle(sqlite, { logger: sqlLogger }), fakes.storage),
     createId: () => `${idPrefix}-${++idCount}`,
+    TimePicker: FakeTimePicker,
     cues: { speak: jest.fn(), playTone: jest.fn(), stop: jest.fn() },
     getRegionCode: jest.fn((): string | null => 'US'),
     playHaptic: jest.fn(),

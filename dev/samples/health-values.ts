@@ -15,11 +15,13 @@ export function generateHealthValues(start: LocalDate, end: LocalDate): DailyHea
   for (let dayDate = start; dayDate < end; dayDate = addLocalDays(dayDate, 1)) {
     const dayNumber = Math.round(parseLocalDate(dayDate).getTime() / MS_PER_DAY);
     const season = Math.sin(dayNumber / 58);
+    // 18 days of fewer steps, twice a year, give change detection something to find.
+    const stepFactor = dayNumber % 182 >= 70 && dayNumber % 182 < 88 ? 0.62 : 1;
     values.push(
       {
         metric: 'steps',
         dayDate,
-        value: Math.round(5600 + 700 * season + 1300 * getNoise(dayNumber)),
+        value: Math.round(stepFactor * (5600 + 700 * season + 1300 * getNoise(dayNumber))),
       },
       {
         metric: 'walkSpeed',

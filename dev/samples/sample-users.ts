@@ -34,12 +34,13 @@ const PRO_USER: SampleUser = {
   isPro: true,
 };
 
-export const SAMPLE_KEYS = ['new', 'free', 'pro', 'paused', 'decade'] as const;
+export const SAMPLE_KEYS = ['new', 'free', 'recentPro', 'pro', 'paused', 'decade'] as const;
 export type SampleKey = (typeof SAMPLE_KEYS)[number];
 
 export const SAMPLE_USERS: Record<SampleKey, SampleUser> = {
   new: { ...FREE_USER, label: 'New, just set up', weekCount: 0 },
   free: FREE_USER,
+  recentPro: { ...PRO_USER, label: '12 weeks, Pro', weekCount: 12 },
   pro: PRO_USER,
   paused: {
     ...FREE_USER,

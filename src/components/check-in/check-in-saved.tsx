@@ -8,6 +8,7 @@ import { navigateBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Title } from '@/components/ui/title';
+import { ReminderOffer } from '@/components/reminders/reminder-offer';
 
 export function CheckInSaved(): ReactNode {
   return (
@@ -18,6 +19,7 @@ export function CheckInSaved(): ReactNode {
         Your scores are up to date. You can change these answers until Sunday night.
       </Text>
       <LowMoodCard />
+      <ReminderOffer />
     </Screen>
   );
 }

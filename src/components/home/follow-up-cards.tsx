@@ -9,21 +9,21 @@ import { FallRiskNotice } from '@/components/trajectory/fall-risk-notice';
 import { ListCard } from '@/components/ui/list-card';
 import { CHECK_LABELS } from '@/lib/content/labels';
 import { parseLocalDate } from '@/lib/domain/calendar';
-import { findCurrentCheckIn } from '@/lib/domain/checks/assessment';
+import { findCurrentCheckIn, isCheckInDue } from '@/lib/domain/checks/assessment';
 import { listDueChecks } from '@/lib/domain/checks/check-rules';
 import { capitalizeText, formatList } from '@/lib/domain/format';
 import { useAppState, useUser } from '@/lib/state/context';
+import { ReminderOffer } from '@/components/reminders/reminder-offer';
 
 /** The notes and prompts under Home's three answers. */
 export function FollowUpCards(): ReactNode {
   const user = useUser();
   const today = useAppState((state) => state.today);
-  const { goals, checkIns, settings } = user.records;
+  const { goals } = user.records;
   const dueLabels = listDueChecks(user, parseLocalDate(today)).map((type) =>
     CHECK_LABELS[type].toLowerCase(),
   );
   const isCheckInDone = findCurrentCheckIn(user) !== undefined;
-  const isFirstCheckInPending = checkIns.length === 0 && settings.assessmentCompletedAt === null;
 
   return (
     <>
@@ -43,7 +43,8 @@ export function FollowUpCards(): ReactNode {
         .map((goal) => (
           <ReachedGoalCard key={goal.id} goal={goal} />
         ))}
-      {(isCheckInDone || isFirstCheckInPending) && (
+      <ReminderOffer />
+      {!isCheckInDue(user) && (
         <ListCard
           icon={CalendarCheck}
           title="Weekly check-in"

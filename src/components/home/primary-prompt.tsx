@@ -4,17 +4,13 @@ import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '@/components/ui/list-card';
-import { findCurrentCheckIn, findNextAssessmentStep } from '@/lib/domain/checks/assessment';
+import { findNextAssessmentStep, isCheckInDue } from '@/lib/domain/checks/assessment';
 import { useUser } from '@/lib/state/context';
 
 /** The one banner above Home's answers: a due check-in, or else the unfinished first assessment. */
 export function PrimaryPrompt(): ReactNode {
   const user = useUser();
-  const { settings, checkIns } = user.records;
-  const isAssessmentOpen = settings.assessmentCompletedAt === null;
-  const isCheckInPartOfAssessment = isAssessmentOpen && checkIns.length === 0;
-
-  if (!findCurrentCheckIn(user) && !isCheckInPartOfAssessment) {
+  if (isCheckInDue(user)) {
     return (
       <ListCard
         highlighted
@@ -25,7 +21,7 @@ export function PrimaryPrompt(): ReactNode {
       />
     );
   }
-  if (!isAssessmentOpen) return null;
+  if (user.records.settings.assessmentCompletedAt !== null) return null;
 
   const nextStep = findNextAssessmentStep(user);
   const pendingSubtitle =

@@ -7,6 +7,12 @@ import { createNativeDeviceServices } from './device/native-device-services';
 import { secureEntitlementStore } from './entitlement/secure-entitlement-store';
 import { nativeHealthSource } from './health/native-health-source';
 import type { Services } from './services';
+import { nativeBillingService } from './billing/native-billing-service';
+import { nativeExplainer } from './explainer/native-explainer';
+import { nativeFileService } from './files/native-file-service';
+import { createNativeReminderService } from './reminders/native-reminder-service';
+import { NativeTimePicker } from './reminders/native-time-picker';
+import { createNativeWidgetService } from './widgets/native-widget-service';
 
 export function createNativeServices(): Services {
   return {
@@ -14,8 +20,14 @@ export function createNativeServices(): Services {
     openDatabase: () => drizzle(openDatabaseSync('spryway.db')),
     clock: { getNow: () => new Date() },
     createId,
+    billing: nativeBillingService,
     cues: createNativeCueService(),
     entitlementStore: secureEntitlementStore,
+    explainer: nativeExplainer,
+    files: nativeFileService,
     health: nativeHealthSource,
+    reminders: createNativeReminderService(),
+    widgets: createNativeWidgetService(),
+    TimePicker: NativeTimePicker,
   };
 }

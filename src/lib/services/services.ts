@@ -4,6 +4,12 @@ import type { CueService } from './cues/cue-service';
 import type { DeviceServices } from './device/device-services';
 import type { EntitlementStore } from './entitlement/entitlement-store';
 import type { HealthSource } from './health/health-source';
+import type { BillingService } from './billing/billing-service';
+import type { ExplainerService } from './explainer/explainer-service';
+import type { FileService } from './files/file-service';
+import type { ReminderService } from './reminders/reminder-service';
+import type { TimePickerComponent } from './reminders/time-picker';
+import type { WidgetService } from './widgets/widget-service';
 
 /** Every capability outside the app's own code. Each entry point and each test supplies one. */
 export interface Services extends DeviceServices {
@@ -11,7 +17,13 @@ export interface Services extends DeviceServices {
   openDatabase: () => Database;
   clock: { getNow: () => Date };
   createId: () => string;
+  billing: BillingService;
   cues: CueService;
   entitlementStore: EntitlementStore;
+  explainer: ExplainerService;
+  files: FileService;
   health: HealthSource;
+  reminders: ReminderService;
+  widgets: WidgetService;
+  TimePicker: TimePickerComponent;
 }

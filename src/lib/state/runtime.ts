@@ -12,6 +12,7 @@ import {
   type TransactionContext,
   type UserState,
 } from './app-state';
+import { tryReadEntitlement } from '@/lib/services/entitlement/entitlement-store';
 
 export interface StoreState extends AppState {
   /** Increases with each committed command. History queries reload when it changes. */
@@ -43,20 +44,11 @@ function runTransaction<Result>(
   );
 }
 
-/** An unreadable record starts the app on the free tier until the store is next verified. */
-function readCachedEntitlement({ entitlementStore }: Services): Entitlement {
-  try {
-    return entitlementStore.read() ?? FREE_ENTITLEMENT;
-  } catch {
-    return FREE_ENTITLEMENT;
-  }
-}
-
 /** Opens and migrates the database and loads the state. Throws on failure, and resets nothing. */
 export function createRuntime(services: Services): Runtime {
   const database = services.openDatabase();
   initializeDatabase(database);
-  const entitlement = readCachedEntitlement(services);
+  const entitlement = tryReadEntitlement(services.entitlementStore) ?? FREE_ENTITLEMENT;
   const state = runTransaction({ services, database }, (context) =>
     recomputeAppState(context, entitlement, false),
   );

@@ -13,6 +13,13 @@ export function findCurrentCheckIn({
   return records.checkIns.find((checkIn) => checkIn.weekStart === weekStart);
 }
 
+/** The first check-in is a step of the open assessment, so it is not due by itself. */
+export function isCheckInDue(user: UserStatus): boolean {
+  const { settings, checkIns } = user.records;
+  const isPartOfAssessment = settings.assessmentCompletedAt === null && checkIns.length === 0;
+  return !isPartOfAssessment && !findCurrentCheckIn(user);
+}
+
 function isStepDone(step: AssessmentStep, { records }: AssessmentInput): boolean {
   if (step === 'limitations') return records.settings.limitations !== null;
   if (step === 'checkIn') return records.checkIns.length > 0;

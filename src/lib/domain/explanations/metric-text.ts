@@ -27,10 +27,13 @@ export function convertMetricValue(metric: NormMetric, value: number, units: Uni
   return metric === 'sleepMin' ? value / 60 : value;
 }
 
+export function getMetricDecimalCount(metric: NormMetric): number {
+  return metric === 'steps' || metric === 'restingHr' ? 0 : 1;
+}
+
 /** Formats a stored value without its unit. */
 export function formatMetricNumber(metric: NormMetric, value: number, units: UnitSystem): string {
-  const decimalCount = metric === 'steps' || metric === 'restingHr' ? 0 : 1;
-  return formatNumber(convertMetricValue(metric, value, units), decimalCount);
+  return formatNumber(convertMetricValue(metric, value, units), getMetricDecimalCount(metric));
 }
 
 /** Returns the words that follow the number, such as "stands" or "out of 5". */

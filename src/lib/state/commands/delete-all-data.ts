@@ -1,7 +1,12 @@
 import { recreateTables } from '@/lib/db/database';
 import { runCommand, type Runtime } from '@/lib/state/runtime';
+import { ignoreRejection } from '@/lib/services/ignore-rejection';
 
-/** Returns the app to a fresh install. The entitlement is not in the database, so it stays. */
+/**
+ * Returns the app to a fresh install. The widgets and the reminder follow the state, so they are
+ * cleared too. The entitlement is not in the database, so it stays.
+ */
 export function deleteAllData(runtime: Runtime): void {
   runCommand(runtime, ({ transaction }) => recreateTables(transaction));
+  ignoreRejection(runtime.services.files.deleteGeneratedFiles());
 }
