@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import { HistoryChart } from '@/components/charts/history-chart';
+import { METRIC_ICONS } from '@/components/icons';
+import { Card } from '@/components/ui/card';
+import { CardHeader } from '@/components/ui/card-header';
+import { Notice } from '@/components/ui/notice';
+import { parseLocalDate } from '@/lib/domain/calendar';
+import { formatNumber } from '@/lib/domain/format';
+import type { PeriodReport } from '@/lib/domain/reports/period-report';
+import { isDateInRange } from '@/lib/domain/reports/report-period';
+import { formatComparisonCaption } from '@/lib/domain/reports/report-text';
+import { describeHealthChange, detectHealthChanges } from '@/lib/domain/trends/detect-changes';
+import { useAppState, useUser } from '@/lib/state/context';
+
+import { MetricTiles } from './metric-tiles';
+
+/** The report's health data. Detected changes describe today, so only the current period has them. */
+export function HealthChanges({ report }: { report: PeriodReport }): ReactNode {
+  const { period, healthMetrics, dailySteps } = report;
+  const { healthValues, profile } = useUser().records;
+  const today = useAppState((state) => state.today);
+  const canSeeHealthTrends = useAppState((state) => state.access.healthTrends);
+  const changes =
+    canSeeHealthTrends && isDateInRange(today, period)
+      ? detectHealthChanges(healthValues, today)
+      : [];
+
+  return (
+    <>
+      <MetricTiles
+        caption={formatComparisonCaption('A usual day', healthMetrics, period.kind)}
+        comparisons={healthMetrics}
+      />
+      {changes.map((change) => (
+        <Notice
+          key={change.metric}
+          {...METRIC_ICONS[change.metric]}
+          message={describeHealthChange(change, profile.units)}
+        />
+      ))}
+      {dailySteps.length > 1 && (
+        <Card>
+          <CardHeader {...METRIC_ICONS.steps} title="Steps, day by day" />
+          <HistoryChart
+            name="daily steps"
+            color="walking"
+            maxGapDays={1}
+            formatValue={(value) => formatNumber(value)}
+            points={dailySteps.map(({ dayDate, value }) => ({
+              time: parseLocalDate(dayDate).getTime(),
+              value,
+            }))}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

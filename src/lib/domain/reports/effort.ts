@@ -1,0 +1,121 @@
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { sum } from 'simple-statistics';
+
+import { type Domain, DOMAINS } from '@/lib/content/taxonomy';
+import { getActionDomain } from '@/lib/domain/actions/rank-actions';
+import {
+  addLocalDays,
+  countDaysSince,
+  type DateRange,
+  type LocalDate,
+  parseLocalDate,
+  toLocalDate,
+} from '@/lib/domain/calendar';
+import type { CheckIn, WeeklyAction } from '@/lib/domain/entities';
+import { clampNumber } from '@/lib/domain/number-input';
+import type { UserRecords } from '@/lib/domain/user-records';
+
+import { isDateInRange } from './report-period';
+
+/** The domain of a logged action, or "measurement" for a check-in or an ability check. */
+export type EffortCategory = Domain | 'measurement';
+
+export interface EffortDay {
+  date: LocalDate;
+  /** Empty when the user recorded nothing on `date`. */
+  categories: EffortCategory[];
+}
+
+export interface ActionEffort {
+  actionKey: string;
+  loggedDates: LocalDate[];
+  completedWeekCount: number;
+}
+
+/** What the user did in a date range. */
+export interface Effort {
+  /** Every date of the range, ascending. */
+  days: EffortDay[];
+  /** The number of `days` with a category. */
+  recordedDayCount: number;
+  /** The actions that were logged or completed. */
+  actions: ActionEffort[];
+  completedActionCount: number;
+  checkInCount: number;
+  checkCount: number;
+}
+
+export type EffortRecords = Pick<UserRecords, 'weeklyActions' | 'checkIns' | 'checkResults'>;
+
+/** Returns the submission date, clamped to the stored week in case the time zone has changed. */
+export function getCheckInDate({ weekStart, submittedAt }: CheckIn): LocalDate {
+  const dayOffset = countDaysSince(parseLocalDate(weekStart), new Date(submittedAt));
+  return addLocalDays(weekStart, clampNumber(dayOffset, 0, 6));
+}
+
+function listLoggedDates({ weekStart, loggedWeekdays }: WeeklyAction): LocalDate[] {
+  return loggedWeekdays.map((weekday) => addLocalDays(weekStart, weekday));
+}
+
+/** A week can span two months, so a completion counts on its last logged date. */
+function getCompletionDate(action: WeeklyAction): LocalDate {
+  return listLoggedDates(action).at(-1) ?? action.weekStart;
+}
+
+function summarizeActions(
+  weeklyActions: readonly WeeklyAction[],
+  range: Required<DateRange>,
+): ActionEffort[] {
+  const weekStartRange = { start: addLocalDays(range.start, -6), end: range.end };
+  const actions = weeklyActions.filter(({ weekStart }) => isDateInRange(weekStart, weekStartRange));
+
+  return [...new Set(actions.map(({ actionKey }) => actionKey))]
+    .map((actionKey) => {
+      const weeks = actions.filter((action) => action.actionKey === actionKey);
+      return {
+        actionKey,
+        loggedDates: weeks.flatMap(listLoggedDates).filter((date) => isDateInRange(date, range)),
+        completedWeekCount: weeks.filter(
+          (action) => action.state === 'done' && isDateInRange(getCompletionDate(action), range),
+        ).length,
+      };
+    })
+    .filter(({ loggedDates, completedWeekCount }) => loggedDates.length + completedWeekCount > 0)
+    .sort((a, b) => b.loggedDates.length - a.loggedDates.length);
+}
+
+export function summarizeEffort(records: EffortRecords, range: Required<DateRange>): Effort {
+  const actions = summarizeActions(records.weeklyActions, range);
+  const checkInDates = records.checkIns
+    .map(getCheckInDate)
+    .filter((date) => isDateInRange(date, range));
+  const checkDates = records.checkResults
+    .filter(({ unable }) => !unable)
+    .map(({ takenAt }) => toLocalDate(takenAt))
+    .filter((date) => isDateInRange(date, range));
+
+  function listCategories(date: LocalDate): EffortCategory[] {
+    const loggedDomains = actions
+      .filter(({ loggedDates }) => loggedDates.includes(date))
+      .map(({ actionKey }) => getActionDomain(actionKey));
+    const domains = DOMAINS.filter((domain) => loggedDomains.includes(domain));
+    const hasMeasurement = checkInDates.includes(date) || checkDates.includes(date);
+    return hasMeasurement ? [...domains, 'measurement'] : domains;
+  }
+
+  const days = eachDayOfInterval({
+    start: parseLocalDate(range.start),
+    end: parseLocalDate(addLocalDays(range.end, -1)),
+  })
+    .map(toLocalDate)
+    .map((date) => ({ date, categories: listCategories(date) }));
+
+  return {
+    days,
+    recordedDayCount: days.filter(({ categories }) => categories.length > 0).length,
+    actions,
+    completedActionCount: sum(actions.map(({ completedWeekCount }) => completedWeekCount)),
+    checkInCount: checkInDates.length,
+    checkCount: checkDates.length,
+  };
+}

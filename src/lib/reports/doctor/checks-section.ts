@@ -1,0 +1,99 @@
+import { CHECK_LABELS } from '@/lib/content/labels';
+import type { CheckType, UnitSystem } from '@/lib/content/taxonomy';
+import type { CheckResult } from '@/lib/domain/entities';
+import { formatCheckValue } from '@/lib/domain/explanations/check-text';
+import { formatComparisonGroup, formatMetricRange } from '@/lib/domain/explanations/metric-text';
+import { formatDate } from '@/lib/domain/format';
+import type { CheckComparison } from '@/lib/domain/reports/period-report';
+import { getCheckValue } from '@/lib/domain/scoring/input-scores';
+import { TANDEM_STAGE_COUNT } from '@/lib/domain/scoring/score-measurement';
+import {
+  type ComparisonGroup,
+  type Demographics,
+  getBalancePassRate,
+  getRangePosition,
+  getTypicalRanges,
+} from '@/lib/domain/scoring/typical-range';
+
+import type { SummaryCell, SummarySection } from './summary-section';
+
+const ROW_LABELS: Record<CheckType, string> = {
+  ...CHECK_LABELS,
+  chairStand: '30-second chair stand',
+  singleLeg: 'Single-leg stand, better leg',
+};
+
+function formatGroup(group: ComparisonGroup): string {
+  const name = formatComparisonGroup(group);
+  if (group.band.isEstimate) return `${name}, estimated`;
+  return group.isNearestBand ? `${name}, nearest group` : name;
+}
+
+/** Without a sex in `demographics`, the cell has the range of each sex. */
+function buildReferenceCell(
+  type: CheckType,
+  demographics: Demographics,
+  units: UnitSystem,
+): SummaryCell {
+  if (type === 'balance4') {
+    const passRate = getBalancePassRate(demographics.age);
+    return { text: `${passRate.percentPassed}% hold stage 4`, detail: formatGroup(passRate) };
+  }
+  const ranges = getTypicalRanges(type, demographics);
+  return {
+    text: ranges.map((range) => formatMetricRange(type, range, units)).join(' / '),
+    detail: ranges.map(formatGroup).join(' / '),
+  };
+}
+
+/** Returns the finding that the doctor should notice in `result`, or null. */
+function getFinding(result: CheckResult, demographics: Demographics): string | null {
+  if (result.unable) return null;
+  const value = getCheckValue(result);
+  if (result.type === 'balance4') return value < TANDEM_STAGE_COUNT ? 'tandem not held' : null;
+  const position = getRangePosition(value, getTypicalRanges(result.type, demographics));
+  return position === 'below' ? 'below range' : null;
+}
+
+function buildResultCell(
+  result: CheckResult,
+  units: UnitSystem,
+  finding: string | null,
+): SummaryCell {
+  const value = formatCheckValue(result, units);
+  return {
+    text: finding ? `${value}, ${finding}` : value,
+    detail: formatDate(result.takenAt, 'shortMonthDayYear'),
+  };
+}
+
+export function buildChecksSection(
+  comparisons: readonly CheckComparison[],
+  demographics: Demographics,
+  units: UnitSystem,
+): SummarySection {
+  const rows = comparisons.map(({ current, previous }) => ({
+    label: ROW_LABELS[current.type],
+    cells: [
+      buildResultCell(current, units, getFinding(current, demographics)),
+      previous ? buildResultCell(previous, units, null) : { text: 'None' },
+      buildReferenceCell(current.type, demographics, units),
+    ],
+  }));
+  return {
+    key: 'checks',
+    title: 'Ability checks, self-administered',
+    blocks:
+      rows.length === 0
+        ? [{ kind: 'paragraph', text: 'No checks recorded yet.' }]
+        : [
+            {
+              kind: 'table',
+              labelHeading: 'Check',
+              cellHeadings: ['Latest', 'Previous', 'Reference'],
+              rows,
+            },
+            { kind: 'caption', text: 'A reference range is the middle half of its group.' },
+          ],
+  };
+}
