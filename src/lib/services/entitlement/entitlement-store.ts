@@ -4,5 +4,15 @@ import type { Entitlement } from '@/lib/domain/entities';
 export interface EntitlementStore {
   /** Returns null when nothing is stored. Throws when the storage cannot be read. */
   read: () => Entitlement | null;
+  /** Throws when the record cannot be stored. */
   write: (entitlement: Entitlement) => void;
+}
+
+/** Returns null when nothing is stored or the storage cannot be read. */
+export function tryReadEntitlement(entitlementStore: EntitlementStore): Entitlement | null {
+  try {
+    return entitlementStore.read();
+  } catch {
+    return null;
+  }
 }

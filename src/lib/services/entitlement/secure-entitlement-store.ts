@@ -1,5 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
+import { mergeUsedTrials } from '@/lib/domain/billing/subscription';
 import type { Entitlement } from '@/lib/domain/entities';
 
 import type { EntitlementStore } from './entitlement-store';
@@ -7,7 +8,23 @@ import type { EntitlementStore } from './entitlement-store';
 const STORAGE_KEY = 'entitlement';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+function readEntitlement(): Entitlement | null {
+  const json = SecureStore.getItem(STORAGE_KEY, OPTIONS);
+  try {
+    return JSON.parse(json ?? 'null') as Entitlement | null;
+  } catch {
+    // A corrupt record counts as missing, so that the next write can replace it.
+    return null;
+  }
+}
+
+/** Merges with the stored record, so that a failed read at launch cannot reset a used free try. */
+function writeEntitlement(entitlement: Entitlement): void {
+  const merged = mergeUsedTrials(entitlement, readEntitlement());
+  SecureStore.setItem(STORAGE_KEY, JSON.stringify(merged), OPTIONS);
+}
+
 export const secureEntitlementStore: EntitlementStore = {
-  read: () => JSON.parse(SecureStore.getItem(STORAGE_KEY, OPTIONS) ?? 'null') as Entitlement | null,
-  write: (entitlement) => SecureStore.setItem(STORAGE_KEY, JSON.stringify(entitlement), OPTIONS),
+  read: readEntitlement,
+  write: writeEntitlement,
 };

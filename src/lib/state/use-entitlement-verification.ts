@@ -1,0 +1,22 @@
+import { useCallback, useEffect } from 'react';
+
+import { ignoreRejection } from '@/lib/services/ignore-rejection';
+
+import { verifyEntitlement } from './commands/entitlement';
+import { useRuntime } from './context';
+import { useAppStateChange } from './use-app-state-change';
+
+/** Verifies the subscription on launch, on each foreground and on each update from the store. */
+export function useEntitlementVerification(): void {
+  const runtime = useRuntime();
+  const startVerification = useCallback(
+    () => ignoreRejection(verifyEntitlement(runtime)),
+    [runtime],
+  );
+
+  useAppStateChange('foreground', startVerification);
+  useEffect(() => {
+    startVerification();
+    return runtime.services.billing.subscribeToUpdates(startVerification);
+  }, [runtime, startVerification]);
+}
