@@ -10,7 +10,7 @@ interface UpgradeButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
 }
 
 export function navigateToPaywall(feature: ProFeature): void {
-  router.navigate(`/paywall?feature=${feature}`);
+  router.navigate(`/paywall?feature=${feature}&origin=feature`);
 }
 
 /** Opens the paywall over the current screen, to which a purchase returns. */
