@@ -11,6 +11,11 @@ export async function connectHealthStore(runtime: Runtime): Promise<boolean> {
   return isGranted;
 }
 
+/** Stops imports. The stored values stay. */
+export function disconnectHealthStore(runtime: Runtime): void {
+  saveSettings(runtime, { healthConnection: 'disconnected' });
+}
+
 export function saveHealthValues(runtime: Runtime, values: readonly DailyHealthValue[]): void {
   runCommand(runtime, ({ transaction, now }) =>
     upsertHealthValues(transaction, values, now.getTime()),
