@@ -8,13 +8,13 @@ import { Column } from '@/components/ui/column';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { countDaysSince } from '@/lib/domain/calendar';
-import { formatDate } from '@/lib/domain/format';
+import { formatCount, formatDate } from '@/lib/domain/format';
 import type { ColorToken } from '@/lib/theme/palettes';
 import { createStylesHook } from '@/lib/theme/theme';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { ChartLine, type PlotPoint } from './chart-line';
-import { getHistorySegments, type HistoryPoint } from './history-series';
+import { getHistorySegments, type HistoryPoint, selectMarkerPoints } from './history-series';
 
 interface HistoryChartProps {
   /** Names the series in the text equivalent. */
@@ -31,9 +31,10 @@ interface HistoryChartProps {
   maxGapDays?: number;
 }
 
-const MAX_MARKER_COUNT = 14;
-
-function describeSeries({ name, points, formatValue, reference }: HistoryChartProps): string {
+function describeSeries(
+  { name, points, formatValue, reference }: HistoryChartProps,
+  gapCount: number,
+): string {
   const ends = points.length > 1 ? [...points.slice(0, 1), ...points.slice(-1)] : points;
   const endsText = ends
     .map(({ time, value }) => `${formatValue(value)} on ${formatDate(time, 'monthDayYear')}`)
@@ -42,6 +43,7 @@ function describeSeries({ name, points, formatValue, reference }: HistoryChartPr
   return joinLabel(
     `Chart of ${name}: ${endsText}`,
     points.length > 2 && `Lowest ${formatValue(lowest)}, highest ${formatValue(highest)}`,
+    gapCount > 0 && `${formatCount(gapCount, 'gap')} with no data`,
     reference?.label,
   );
 }
@@ -76,14 +78,13 @@ export function HistoryChart(props: HistoryChartProps): ReactNode {
     x: 0.03 + 0.94 * getFraction(time, first.time, last.time),
     y: getY(value),
   });
-  const markers = points.length <= MAX_MARKER_COUNT ? points : segments.flat().slice(-1);
   const axisLabels = [...new Set([maxValue, minValue].map((value) => formatValue(value)))];
   const datePattern =
     countDaysSince(first.time, new Date(last.time)) > 300 ? 'shortMonthYear' : 'shortMonthDay';
   const dateLabels = [...new Set([first, last].map(({ time }) => formatDate(time, datePattern)))];
 
   return (
-    <Column gap="sm" {...getImageProps(describeSeries(props))}>
+    <Column gap="sm" {...getImageProps(describeSeries(props, segments.length - 1))}>
       <View style={styles.body}>
         <View style={[styles.valueAxis, axisLabels.length === 1 && styles.centered]}>
           {axisLabels.map((label) => (
@@ -106,7 +107,7 @@ export function HistoryChart(props: HistoryChartProps): ReactNode {
               filled
               color={color}
               points={segments.flatMap((segment) => [...segment.map(toPlotPoint), null])}
-              markers={markers.map(toPlotPoint)}
+              markers={selectMarkerPoints(segments).map(toPlotPoint)}
             />
           </View>
           <View style={[styles.dateAxis, dateLabels.length === 1 && styles.centered]}>

@@ -9,6 +9,7 @@ export interface HistoryPoint {
 
 /** More points than this would be narrower than the line on a phone. */
 const MAX_PLOTTED_POINT_COUNT = 60;
+const MAX_MARKER_COUNT = 14;
 const MS_PER_DAY = 86_400_000;
 
 /** Splits ascending `points` wherever more than `maxGapDays` separate two of them. */
@@ -36,4 +37,16 @@ export function getHistorySegments(
       value: mean(group.map(({ value }) => value)),
     })),
   );
+}
+
+/**
+ * Returns the points that get a dot: all of a short series, else the last one and those that have
+ * a gap on both sides, which no line would show.
+ */
+export function selectMarkerPoints(segments: readonly HistoryPoint[][]): HistoryPoint[] {
+  const points = segments.flat();
+  if (points.length <= MAX_MARKER_COUNT) return points;
+  const isolatedPoints = segments.filter((segment) => segment.length === 1).flat();
+  const markerPoints = [...new Set([...isolatedPoints, ...points.slice(-1)])];
+  return markerPoints.length <= MAX_MARKER_COUNT ? markerPoints : points.slice(-1);
 }
