@@ -1,0 +1,35 @@
+import type { LocalDate } from '@/lib/domain/calendar';
+import type { DomainScore } from '@/lib/domain/entities';
+import { formatDate } from '@/lib/domain/format';
+import { getPeriodStart } from '@/lib/domain/trends/history-period';
+
+type WeeklyScore = Pick<DomainScore, 'weekStart' | 'score'>;
+
+const AXIS_STEP = 10;
+
+/** Compares the last of ascending `history` with the first. Returns null with under two scores. */
+export function getScoreChange(
+  history: readonly WeeklyScore[],
+  today: LocalDate,
+): { difference: number; text: string } | null {
+  const [first, ...laterScores] = history;
+  const last = laterScores.at(-1);
+  if (!first || !last) return null;
+
+  const difference = last.score - first.score;
+  const isRecent = first.weekStart >= getPeriodStart('quarter', today);
+  const startText = formatDate(first.weekStart, isRecent ? 'monthDay' : 'monthYear');
+  if (difference === 0) return { difference, text: `Same as ${startText}` };
+  const direction = difference > 0 ? 'Up' : 'Down';
+  return { difference, text: `${direction} ${Math.abs(difference)} since ${startText}` };
+}
+
+/** Returns a padded value axis within 0 to 100, so that a change of one point looks small. */
+export function getScoreAxisRange(history: readonly WeeklyScore[]): [number, number] {
+  const scores = history.map(({ score }) => score);
+  const roundToStep = (score: number): number => Math.round(score / AXIS_STEP) * AXIS_STEP;
+  return [
+    Math.max(0, roundToStep(Math.min(...scores)) - AXIS_STEP),
+    Math.min(100, roundToStep(Math.max(...scores)) + AXIS_STEP),
+  ];
+}
