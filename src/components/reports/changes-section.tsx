@@ -17,7 +17,7 @@ import { ScoreChangesCard } from './score-changes-card';
 export function ChangesSection({ report }: { report: PeriodReport }): ReactNode {
   const { safetyEvents, checks, scores, checkInMetrics } = report;
   const { kind } = report.period;
-  const checkInSubject = kind === 'week' ? 'Your check-in' : 'Your average check-in';
+  const checkInSubject = kind === 'week' ? 'Your check-in' : 'An average week';
 
   return (
     <Section title="What changed">

@@ -2,7 +2,13 @@ import type { ReactNode } from 'react';
 
 import { CHANGE_ICONS } from '@/components/checks/check-change-card';
 import { METRIC_ICONS } from '@/components/icons';
+import { joinLabel } from '@/components/ui/accessibility';
+import { Card } from '@/components/ui/card';
+import { CardHeader } from '@/components/ui/card-header';
+import { Column } from '@/components/ui/column';
 import { ListCard } from '@/components/ui/list-card';
+import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
 import { CHECK_LABELS } from '@/lib/content/labels';
 import { compareCheckResults } from '@/lib/domain/checks/check-rules';
 import {
@@ -10,23 +16,39 @@ import {
   formatCheckValue,
   formatDatedResult,
 } from '@/lib/domain/explanations/check-text';
+import { formatDate } from '@/lib/domain/format';
 import type { CheckComparison } from '@/lib/domain/reports/period-report';
 import { useUser } from '@/lib/state/context';
 
 export function CheckComparisonCard({ current, previous }: CheckComparison): ReactNode {
   const { units } = useUser().records.profile;
-  const name = CHECK_LABELS[current.type];
-  const value = formatCheckValue(current, units);
+  const title = CHECK_LABELS[current.type];
   const icon = METRIC_ICONS[current.type];
 
-  if (current.unable) return <ListCard {...icon} title={name} subtitle={value} />;
-  if (!previous)
-    return <ListCard {...icon} title={name} subtitle={`${value}, your first result`} />;
+  if (current.unable || !previous) {
+    const value = formatCheckValue(current, units);
+    const subtitle = current.unable ? value : `${value}, your first result`;
+    return <ListCard {...icon} title={title} subtitle={subtitle} />;
+  }
+
+  const { direction } = compareCheckResults(previous, current);
+  const change = describeCheckChange(previous, current, units);
+  const results = [previous, current];
   return (
-    <ListCard
-      {...CHANGE_ICONS[compareCheckResults(previous, current).direction]}
-      title={name}
-      subtitle={`${value}. ${describeCheckChange(previous, current, units)} (${formatDatedResult(previous, units)}).`}
-    />
+    <Card
+      label={joinLabel(title, change, ...results.map((result) => formatDatedResult(result, units)))}
+    >
+      <CardHeader {...CHANGE_ICONS[direction]} title={title} subtitle={change} />
+      <Column gap="xs">
+        {results.map((result) => (
+          <Row key={result.id} spaced gap="xs">
+            <Text variant="secondary">{formatDate(result.takenAt, 'shortMonthDayYear')}</Text>
+            <Text variant="label" color={result === current ? 'textPrimary' : 'textSecondary'}>
+              {formatCheckValue(result, units)}
+            </Text>
+          </Row>
+        ))}
+      </Column>
+    </Card>
   );
 }

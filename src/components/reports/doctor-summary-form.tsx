@@ -1,4 +1,5 @@
 import Gift from 'lucide-react-native/icons/gift';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { DoctorNotesCard } from '@/components/safety/doctor-notes-card';
@@ -37,6 +38,7 @@ export function DoctorSummaryForm({ sharing }: { sharing: FileSharing }): ReactN
   const summary = buildDoctorSummary({ ...fields, user, checkHistory, today, canSeeAllDecades });
   const nameError = getFieldError('name', fields.name);
   const questionError = getFieldError('question', fields.question);
+  const hasFindings = checkHistory.length > 0 || user.records.safetyPauses.length > 0;
   const { title, description } = PRO_FEATURE_DESCRIPTIONS.doctorPdf;
 
   function updateFields(changes: Partial<SummaryFields>): void {
@@ -52,6 +54,8 @@ export function DoctorSummaryForm({ sharing }: { sharing: FileSharing }): ReactN
 
   return (
     <Screen
+      icon={Stethoscope}
+      color="mind"
       title={title}
       subtitle={description}
       footer={
@@ -69,7 +73,11 @@ export function DoctorSummaryForm({ sharing }: { sharing: FileSharing }): ReactN
           icon={Gift}
           color="primary"
           title="Your first one is free"
-          message="You can share that same summary again at any time. New ones are part of Spryway Pro."
+          message={
+            hasFindings
+              ? 'You can share it again at any time. New ones are part of Spryway Pro.'
+              : 'To get the most from it, do an ability check first. New ones are part of Spryway Pro.'
+          }
         />
       )}
       <TextField

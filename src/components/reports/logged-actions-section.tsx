@@ -1,34 +1,40 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
-import { getActionIcon } from '@/components/icons';
-import { Icon } from '@/components/ui/icon';
+import { DOMAIN_ICONS } from '@/components/icons';
+import { joinLabel } from '@/components/ui/accessibility';
+import { Card } from '@/components/ui/card';
+import { CardHeader } from '@/components/ui/card-header';
 import { ListCard } from '@/components/ui/list-card';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { getAction } from '@/lib/content/actions/action-library';
-import type { PeriodReport } from '@/lib/domain/reports/period-report';
-import { formatActionEffort } from '@/lib/domain/reports/report-text';
+import { DOMAIN_LABELS } from '@/lib/content/labels';
+import type { DomainEffort } from '@/lib/domain/reports/effort';
+import { formatDomainEffort } from '@/lib/domain/reports/report-text';
 
-/** Lists only the actions that the user logged or finished, never the ones left undone. */
-export function LoggedActionsSection({ report }: { report: PeriodReport }): ReactNode {
-  const { effort, period } = report;
-  if (effort.actions.length === 0) return null;
+/** Titled by the action when the domain has one, and by the domain when it has several. */
+function DomainEffortCard({ effort }: { effort: DomainEffort }): ReactNode {
+  const actionTitles = effort.actionKeys.map((key) => getAction(key).title).join(', ');
+  const header = { ...DOMAIN_ICONS[effort.domain], subtitle: formatDomainEffort(effort) };
+  if (effort.actionKeys.length === 1) return <ListCard {...header} title={actionTitles} />;
+
+  const title = DOMAIN_LABELS[effort.domain];
+  return (
+    <Card label={joinLabel(title, header.subtitle, actionTitles)}>
+      <CardHeader {...header} title={title} />
+      <Text variant="secondary">{actionTitles}</Text>
+    </Card>
+  );
+}
+
+/** Lists only the actions that the user logged or finished. Renders nothing without any. */
+export function LoggedActionsSection({ domains }: { domains: readonly DomainEffort[] }): ReactNode {
+  if (domains.length === 0) return null;
   return (
     <Section title="What you did">
-      {effort.actions.map((actionEffort) => {
-        const action = getAction(actionEffort.actionKey);
-        return (
-          <ListCard
-            key={action.key}
-            {...getActionIcon(action)}
-            title={action.title}
-            subtitle={formatActionEffort(actionEffort, period.kind)}
-            trailing={
-              actionEffort.completedWeekCount > 0 && <Icon icon={CircleCheck} color="Strong" />
-            }
-          />
-        );
-      })}
+      {domains.map((effort) => (
+        <DomainEffortCard key={effort.domain} effort={effort} />
+      ))}
     </Section>
   );
 }

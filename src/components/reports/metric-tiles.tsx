@@ -78,11 +78,15 @@ const useStyles = createStylesHook(({ isLargeText }) => ({
   tile: {
     flexGrow: 1,
     flexBasis: isLargeText ? '100%' : '45%',
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'space-between',
     justifyContent: 'space-between',
     gap: SPACING.xs,
     padding: SPACING.md,
   },
-  content: { alignSelf: 'stretch' },
+  // The chip wraps under the content, except in a full-width tile.
+  content: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '55%', minWidth: 110 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 }));

@@ -16,7 +16,7 @@ import { useAppState, useUser } from '@/lib/state/context';
 export function NextStepsSection(): ReactNode {
   const user = useUser();
   const today = useAppState((state) => state.today);
-  const { actionKeys, isCheckInDue, checkTypes } = getNextSteps(user, user.actions, today);
+  const { actionKeys, needsCheckIn, checkTypes } = getNextSteps(user, user.actions, today);
   const checkNames = checkTypes.map((type) => CHECK_LABELS[type].toLowerCase());
 
   return (
@@ -31,11 +31,11 @@ export function NextStepsSection(): ReactNode {
           onPress={() => router.navigate(`/action/${action.key}`)}
         />
       ))}
-      {isCheckInDue && (
+      {needsCheckIn && (
         <ListCard
           icon={CalendarCheck}
           title="Weekly check-in"
-          subtitle="Due now. About 2 minutes"
+          subtitle="About 2 minutes"
           onPress={() => router.navigate('/check-in')}
         />
       )}
@@ -47,7 +47,7 @@ export function NextStepsSection(): ReactNode {
           onPress={() => router.navigate('/checks')}
         />
       )}
-      {actionKeys.length === 0 && !isCheckInDue && checkNames.length === 0 && (
+      {actionKeys.length === 0 && !needsCheckIn && checkNames.length === 0 && (
         <ListCard
           icon={CircleCheck}
           color="Strong"

@@ -33,7 +33,7 @@ export function PeriodReportScreen({
     <Screen title={title}>
       <PeriodNavigator period={period} onChange={setPeriod} />
       <EffortCard period={period} effort={report.effort} />
-      <LoggedActionsSection report={report} />
+      <LoggedActionsSection domains={report.effort.domains} />
       <ChangesSection report={report} />
       <NextStepsSection />
     </Screen>

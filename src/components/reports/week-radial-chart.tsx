@@ -1,3 +1,4 @@
+import { arc } from 'd3-shape';
 import { type ReactNode, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, {
@@ -23,11 +24,12 @@ const WIDTH = 360;
 const HEIGHT = 216;
 const CENTER = { x: 180, y: 182 };
 const CENTER_RADIUS = 46;
-const BAR_START_RADIUS = 62;
-const BAR_LENGTH = 70;
-const BAR_WIDTH = 24;
-const LABEL_RADIUS = 155;
-const DEGREES_PER_DAY = 24;
+const SEGMENT_START_RADIUS = 58;
+const SEGMENT_LENGTH = 80;
+const BAND_GAP = 2.5;
+const LABEL_RADIUS = 154;
+const DEGREES_PER_DAY = 23.5;
+const SEGMENT_HALF_ANGLE_RADIANS = 0.15;
 
 const FAR_HILL_PATH = `M0 176C50 166 110 186 180 184S310 164 360 178V204H0z`;
 const NEAR_HILL_PATH = `M0 196C70 184 130 192 200 197S320 196 360 188V${HEIGHT + 2}H0z`;
@@ -37,44 +39,43 @@ function getAngleDegrees(weekdayIndex: number): number {
   return (weekdayIndex - 3) * DEGREES_PER_DAY;
 }
 
-function getBarProps(length: number): Record<'x' | 'y' | 'width' | 'height' | 'rx', number> {
-  const radius = BAR_WIDTH / 2;
-  return {
-    x: -radius,
-    y: -BAR_START_RADIUS - length,
-    width: BAR_WIDTH,
-    height: length,
-    rx: radius,
-  };
+const createArcPath = arc().cornerRadius(6);
+
+/** Returns one of the `bandCount` equal bands of an upward segment, counted from the center. */
+function getBandPath(bandIndex: number, bandCount: number): string {
+  const bandLength = SEGMENT_LENGTH / bandCount;
+  const innerRadius = SEGMENT_START_RADIUS + bandIndex * bandLength;
+  const path = createArcPath({
+    innerRadius,
+    outerRadius: innerRadius + bandLength - BAND_GAP,
+    startAngle: -SEGMENT_HALF_ANGLE_RADIANS,
+    endAngle: SEGMENT_HALF_ANGLE_RADIANS,
+  });
+  return path ?? '';
 }
 
-/** An upward bar, divided equally among the day's categories. */
-function DayBar({ day, isFuture }: { day: EffortDay; isFuture: boolean }): ReactNode {
+/** An upward segment with one band for each of the day's categories, or an outline without any. */
+function DaySegment({ day, isFuture }: { day: EffortDay; isFuture: boolean }): ReactNode {
   const { colors } = useTheme();
-  const categoryCount = day.categories.length;
-  if (categoryCount === 0) {
+  if (day.categories.length === 0) {
     return (
-      <Rect
-        {...getBarProps(BAR_LENGTH)}
+      <Path
+        d={getBandPath(0, 1)}
         fill={colors.textPrimary}
-        fillOpacity={isFuture ? 0 : 0.08}
+        fillOpacity={isFuture ? 0.02 : 0.09}
         stroke={colors.controlBorder}
+        strokeOpacity={0.8}
         strokeDasharray={isFuture ? '3 4' : undefined}
       />
     );
   }
-  // The longest bar is drawn first, and each shorter one covers its base.
-  return [...day.categories]
-    .reverse()
-    .map((category, index) => (
-      <Rect
-        key={category}
-        {...getBarProps(BAR_LENGTH - ((BAR_LENGTH - BAR_WIDTH / 2) * index) / categoryCount)}
-        fill={colors[getCategoryColor(category)]}
-        stroke={colors.landscape.skyMiddle}
-        strokeWidth={1.5}
-      />
-    ));
+  return day.categories.map((category, index) => (
+    <Path
+      key={category}
+      d={getBandPath(index, day.categories.length)}
+      fill={colors[getCategoryColor(category)]}
+    />
+  ));
 }
 
 interface WeekRadialChartProps {
@@ -83,7 +84,7 @@ interface WeekRadialChartProps {
   today: LocalDate;
 }
 
-/** A sunrise with one bar for each day. The parent supplies the text equivalent. */
+/** A sunrise with one segment for each day. The parent supplies the text equivalent. */
 export function WeekRadialChart({ days, today }: WeekRadialChartProps): ReactNode {
   const { colors } = useTheme();
   const { landscape } = colors;
@@ -122,7 +123,7 @@ export function WeekRadialChart({ days, today }: WeekRadialChartProps): ReactNod
             key={day.date}
             transform={`translate(${CENTER.x} ${CENTER.y}) rotate(${getAngleDegrees(index)})`}
           >
-            <DayBar day={day} isFuture={day.date > today} />
+            <DaySegment day={day} isFuture={day.date > today} />
           </G>
         ))}
         <Path d={FAR_HILL_PATH} fill={landscape.middleHill} />
@@ -140,7 +141,7 @@ export function WeekRadialChart({ days, today }: WeekRadialChartProps): ReactNod
               variant="chartLabel"
               color={days[index]?.date === today ? 'primary' : 'textPrimary'}
             >
-              {name.slice(0, 3)}
+              {name.charAt(0)}
             </Text>
           </ChartPosition>
         );

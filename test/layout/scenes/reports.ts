@@ -2,6 +2,12 @@ import { clickControls, type Scene } from '@test/layout/scene';
 
 export const scenes: Scene[] = [
   { name: 'tab', sample: 'free', path: '/reports' },
+  {
+    name: 'tab-light',
+    sample: 'recentPro',
+    path: '/reports',
+    prepare: (page) => clickControls(page, 'Settings', /^Daylight/, 'Back'),
+  },
   { name: 'week-empty', sample: 'new', path: '/report/week' },
   { name: 'week-paused', sample: 'paused', path: '/report/week' },
   {

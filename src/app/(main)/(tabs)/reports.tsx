@@ -46,7 +46,7 @@ export default function ReportsScreen(): ReactNode {
                 feature="monthlyReport"
                 icon={CalendarDays}
                 color="balance"
-                subtitle="How your scores moved"
+                subtitle="Your scores over time"
                 path="/report/month"
               />
             </Section>

@@ -26,10 +26,12 @@ export interface EffortDay {
   categories: EffortCategory[];
 }
 
-export interface ActionEffort {
-  actionKey: string;
+/** The logged or completed actions of one domain. */
+export interface DomainEffort {
+  domain: Domain;
+  actionKeys: string[];
   loggedDates: LocalDate[];
-  completedWeekCount: number;
+  completedActionCount: number;
 }
 
 /** What the user did in a date range. */
@@ -38,8 +40,8 @@ export interface Effort {
   days: EffortDay[];
   /** The number of `days` with a category. */
   recordedDayCount: number;
-  /** The actions that were logged or completed. */
-  actions: ActionEffort[];
+  /** By descending number of logged dates. */
+  domains: DomainEffort[];
   completedActionCount: number;
   checkInCount: number;
   checkCount: number;
@@ -62,30 +64,34 @@ function getCompletionDate(action: WeeklyAction): LocalDate {
   return listLoggedDates(action).at(-1) ?? action.weekStart;
 }
 
-function summarizeActions(
+function summarizeDomains(
   weeklyActions: readonly WeeklyAction[],
   range: Required<DateRange>,
-): ActionEffort[] {
+): DomainEffort[] {
   const weekStartRange = { start: addLocalDays(range.start, -6), end: range.end };
-  const actions = weeklyActions.filter(({ weekStart }) => isDateInRange(weekStart, weekStartRange));
+  const startedActions = weeklyActions
+    .filter(({ weekStart }) => isDateInRange(weekStart, weekStartRange))
+    .map((action) => ({
+      actionKey: action.actionKey,
+      loggedDates: listLoggedDates(action).filter((date) => isDateInRange(date, range)),
+      isCompleted: action.state === 'done' && isDateInRange(getCompletionDate(action), range),
+    }))
+    .filter(({ loggedDates, isCompleted }) => loggedDates.length > 0 || isCompleted);
 
-  return [...new Set(actions.map(({ actionKey }) => actionKey))]
-    .map((actionKey) => {
-      const weeks = actions.filter((action) => action.actionKey === actionKey);
-      return {
-        actionKey,
-        loggedDates: weeks.flatMap(listLoggedDates).filter((date) => isDateInRange(date, range)),
-        completedWeekCount: weeks.filter(
-          (action) => action.state === 'done' && isDateInRange(getCompletionDate(action), range),
-        ).length,
-      };
-    })
-    .filter(({ loggedDates, completedWeekCount }) => loggedDates.length + completedWeekCount > 0)
-    .sort((a, b) => b.loggedDates.length - a.loggedDates.length);
+  return DOMAINS.flatMap((domain) => {
+    const actions = startedActions.filter(({ actionKey }) => getActionDomain(actionKey) === domain);
+    if (actions.length === 0) return [];
+    return {
+      domain,
+      actionKeys: [...new Set(actions.map(({ actionKey }) => actionKey))],
+      loggedDates: [...new Set(actions.flatMap(({ loggedDates }) => loggedDates))],
+      completedActionCount: actions.filter(({ isCompleted }) => isCompleted).length,
+    };
+  }).sort((a, b) => b.loggedDates.length - a.loggedDates.length);
 }
 
 export function summarizeEffort(records: EffortRecords, range: Required<DateRange>): Effort {
-  const actions = summarizeActions(records.weeklyActions, range);
+  const domains = summarizeDomains(records.weeklyActions, range);
   const checkInDates = records.checkIns
     .map(getCheckInDate)
     .filter((date) => isDateInRange(date, range));
@@ -95,12 +101,11 @@ export function summarizeEffort(records: EffortRecords, range: Required<DateRang
     .filter((date) => isDateInRange(date, range));
 
   function listCategories(date: LocalDate): EffortCategory[] {
-    const loggedDomains = actions
+    const loggedDomains = domains
       .filter(({ loggedDates }) => loggedDates.includes(date))
-      .map(({ actionKey }) => getActionDomain(actionKey));
-    const domains = DOMAINS.filter((domain) => loggedDomains.includes(domain));
+      .map(({ domain }) => domain);
     const hasMeasurement = checkInDates.includes(date) || checkDates.includes(date);
-    return hasMeasurement ? [...domains, 'measurement'] : domains;
+    return hasMeasurement ? [...loggedDomains, 'measurement'] : loggedDomains;
   }
 
   const days = eachDayOfInterval({
@@ -113,8 +118,8 @@ export function summarizeEffort(records: EffortRecords, range: Required<DateRang
   return {
     days,
     recordedDayCount: days.filter(({ categories }) => categories.length > 0).length,
-    actions,
-    completedActionCount: sum(actions.map(({ completedWeekCount }) => completedWeekCount)),
+    domains,
+    completedActionCount: sum(domains.map(({ completedActionCount }) => completedActionCount)),
     checkInCount: checkInDates.length,
     checkCount: checkDates.length,
   };

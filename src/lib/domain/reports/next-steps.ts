@@ -10,7 +10,7 @@ const ASSESSMENT_CHECK_TYPES = ['chairStand', 'balance4'] as const;
 /** What is open to the user today, whichever period a report shows. */
 export interface NextSteps {
   actionKeys: string[];
-  isCheckInDue: boolean;
+  needsCheckIn: boolean;
   /** The checks that were never done or are due for a retest. Closed checks are omitted. */
   checkTypes: CheckType[];
 }
@@ -25,7 +25,7 @@ export function getNextSteps(
     actionKeys: activeActions
       .filter(({ state }) => state !== 'done')
       .map(({ actionKey }) => actionKey),
-    isCheckInDue: findCurrentCheckIn(user) === undefined,
+    needsCheckIn: findCurrentCheckIn(user) === undefined,
     checkTypes: [
       ...ASSESSMENT_CHECK_TYPES.filter((type) => getAssessmentStepState(type, user) === 'pending'),
       ...listDueChecks(user, parseLocalDate(today)),

@@ -10,7 +10,7 @@ import {
   roundToDecimals,
 } from '@/lib/domain/format';
 
-import type { ActionEffort, Effort, EffortCategory, EffortDay } from './effort';
+import type { DomainEffort, Effort, EffortCategory, EffortDay } from './effort';
 import type { MetricComparison } from './period-report';
 import type { PeriodKind } from './report-period';
 
@@ -56,18 +56,18 @@ export function describeEffortDays(days: readonly EffortDay[]): string {
   return sentences.length > 0 ? `Days logged. ${sentences.join(' ')}` : 'No days logged.';
 }
 
-/** Formats one action's totals: "3 days logged, finished", "9 days logged, 2 weeks finished". */
-export function formatActionEffort(
-  { loggedDates, completedWeekCount }: ActionEffort,
-  kind: PeriodKind,
-): string {
+/** Formats the totals of one domain: "3 days, finished", "9 days, 2 finished actions". */
+export function formatDomainEffort(effort: DomainEffort): string {
+  const { actionKeys, loggedDates, completedActionCount } = effort;
   const completion =
-    kind === 'week' ? 'finished' : `${formatCount(completedWeekCount, 'week')} finished`;
-  const parts = [
-    loggedDates.length > 0 && `${formatCount(loggedDates.length, 'day')} logged`,
-    completedWeekCount > 0 && completion,
+    actionKeys.length === 1 && completedActionCount === 1
+      ? 'finished'
+      : formatCount(completedActionCount, 'finished action');
+  const totals = [
+    loggedDates.length > 0 && formatCount(loggedDates.length, 'day'),
+    completedActionCount > 0 && completion,
   ];
-  return capitalizeText(parts.filter(Boolean).join(', '));
+  return capitalizeText(totals.filter(Boolean).join(', '));
 }
 
 /** Subtracts the values as they are displayed, so that the difference agrees with both numbers. */

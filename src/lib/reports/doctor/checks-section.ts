@@ -17,6 +17,9 @@ import {
 
 import type { SummaryCell, SummarySection } from './summary-section';
 
+/** Grip strength is in kg, as in its source, whatever the user's unit system. */
+const CLINICAL_UNITS: UnitSystem = 'metric';
+
 const ROW_LABELS: Record<CheckType, string> = {
   ...CHECK_LABELS,
   chairStand: '30-second chair stand',
@@ -30,18 +33,14 @@ function formatGroup(group: ComparisonGroup): string {
 }
 
 /** Without a sex in `demographics`, the cell has the range of each sex. */
-function buildReferenceCell(
-  type: CheckType,
-  demographics: Demographics,
-  units: UnitSystem,
-): SummaryCell {
+function buildReferenceCell(type: CheckType, demographics: Demographics): SummaryCell {
   if (type === 'balance4') {
     const passRate = getBalancePassRate(demographics.age);
     return { text: `${passRate.percentPassed}% hold stage 4`, detail: formatGroup(passRate) };
   }
   const ranges = getTypicalRanges(type, demographics);
   return {
-    text: ranges.map((range) => formatMetricRange(type, range, units)).join(' / '),
+    text: ranges.map((range) => formatMetricRange(type, range, CLINICAL_UNITS)).join(' / '),
     detail: ranges.map(formatGroup).join(' / '),
   };
 }
@@ -55,29 +54,25 @@ function getFinding(result: CheckResult, demographics: Demographics): string | n
   return position === 'below' ? 'below range' : null;
 }
 
-function buildResultCell(
-  result: CheckResult,
-  units: UnitSystem,
-  finding: string | null,
-): SummaryCell {
-  const value = formatCheckValue(result, units);
+function buildResultCell(result: CheckResult, finding: string | null): SummaryCell {
+  const value = formatCheckValue(result, CLINICAL_UNITS);
   return {
     text: finding ? `${value}, ${finding}` : value,
     detail: formatDate(result.takenAt, 'shortMonthDayYear'),
+    isHighlighted: finding !== null,
   };
 }
 
 export function buildChecksSection(
   comparisons: readonly CheckComparison[],
   demographics: Demographics,
-  units: UnitSystem,
 ): SummarySection {
   const rows = comparisons.map(({ current, previous }) => ({
     label: ROW_LABELS[current.type],
     cells: [
-      buildResultCell(current, units, getFinding(current, demographics)),
-      previous ? buildResultCell(previous, units, null) : { text: 'None' },
-      buildReferenceCell(current.type, demographics, units),
+      buildResultCell(current, getFinding(current, demographics)),
+      previous ? buildResultCell(previous, null) : { text: 'None' },
+      buildReferenceCell(current.type, demographics),
     ],
   }));
   return {

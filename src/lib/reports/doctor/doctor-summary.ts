@@ -61,8 +61,8 @@ export function buildDoctorSummary(input: DoctorSummaryInput): DoctorSummary {
 
   const sections = [
     buildSafetySection(user, today),
-    buildChecksSection(comparisons, { age: evaluation.age, sex }, units),
-    buildHabitsSection(evaluation.inputs, units),
+    buildChecksSection(comparisons, { age: evaluation.age, sex }),
+    buildHabitsSection(evaluation.inputs),
     buildGoalsSection(evaluation, units, input.canSeeAllDecades),
   ];
   if (question) {

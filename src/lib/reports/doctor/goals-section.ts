@@ -26,7 +26,7 @@ function buildScoreBlocks(domains: DomainScores): SummaryBlock[] {
   return [
     {
       kind: 'caption',
-      text: `Outlook: ${ESTIMATE_NOTICE.toLowerCase()}. Scores are Spryway’s own, from 0 to 100, and higher is better. Mind is self-rated mood, not a memory test.`,
+      text: `Outlook: ${ESTIMATE_NOTICE.toLowerCase()}. Scores are Spryway’s own, from 0 to 100 (best). Mind is mood, not memory.`,
     },
     {
       kind: 'figures',

@@ -1,30 +1,32 @@
 import { METRIC_LABELS } from '@/lib/content/labels';
-import {
-  CHECK_IN_METRICS,
-  HEALTH_METRICS,
-  type NormMetric,
-  type UnitSystem,
-} from '@/lib/content/taxonomy';
+import { CHECK_IN_METRICS, HEALTH_METRICS, type NormMetric } from '@/lib/content/taxonomy';
 import { formatMetricValue } from '@/lib/domain/explanations/metric-text';
+import { formatNumber } from '@/lib/domain/format';
 import type { InputScores } from '@/lib/domain/scoring/evaluation';
 
 import type { SummaryBlock, SummarySection } from './summary-section';
 
 const METRIC_GROUPS: { caption: string; metrics: readonly NormMetric[] }[] = [
   {
-    caption:
-      'Self-reported for a week: average of up to 4 recent check-ins. A rating of 5 is best.',
+    caption: 'Self-reported, per week: average of up to 4 recent check-ins. A rating of 5 is best.',
     metrics: CHECK_IN_METRICS,
   },
   { caption: 'From a phone or watch: daily median of the last 28 days.', metrics: HEALTH_METRICS },
 ];
 
-export function buildHabitsSection(inputs: InputScores, units: UnitSystem): SummarySection {
+/** Uses the clinical units, whatever the user's unit system. */
+function formatClinicalValue(metric: NormMetric, value: number): string {
+  if (metric === 'walkSpeed') return `${formatNumber(value, 2)} m/s`;
+  if (metric === 'restingHr') return `${formatNumber(value)} bpm`;
+  return formatMetricValue(metric, value, 'metric');
+}
+
+export function buildHabitsSection(inputs: InputScores): SummarySection {
   const blocks = METRIC_GROUPS.flatMap(({ caption, metrics }): SummaryBlock[] => {
     const figures = metrics.flatMap((metric) => {
       const input = inputs[metric];
       if (!input) return [];
-      return { label: METRIC_LABELS[metric], value: formatMetricValue(metric, input.value, units) };
+      return { label: METRIC_LABELS[metric], value: formatClinicalValue(metric, input.value) };
     });
     if (figures.length === 0) return [];
     return [

@@ -2,7 +2,7 @@ import { LIMITATION_LABELS } from '@/lib/content/labels';
 import type { SafetyTrigger } from '@/lib/content/taxonomy';
 import { addLocalDays, type LocalDate } from '@/lib/domain/calendar';
 import type { SafetyPause, Settings } from '@/lib/domain/entities';
-import { formatCount, formatDate, formatList } from '@/lib/domain/format';
+import { formatCount, formatDate } from '@/lib/domain/format';
 import { isAwaitingDoctor } from '@/lib/domain/safety/safety-status';
 import type { UserStatus } from '@/lib/domain/user-status';
 
@@ -27,7 +27,7 @@ function describeOutcome({ clearedAt, clearReason }: SafetyPause): string {
 function formatLimitations(limitations: Settings['limitations']): string {
   if (limitations === null) return 'not answered';
   if (limitations.length === 0) return 'none reported';
-  return formatList(limitations.map((limitation) => LIMITATION_LABELS[limitation].toLowerCase()));
+  return limitations.map((limitation) => LIMITATION_LABELS[limitation].toLowerCase()).join(', ');
 }
 
 function buildEventBlock(events: readonly SafetyPause[], hasAnswered: boolean): SummaryBlock {

@@ -10,8 +10,9 @@ import type {
 } from './summary-section';
 import { LOGO_SVG, SUMMARY_CSS } from './summary-styles';
 
-function renderCell({ text, detail }: SummaryCell): string {
-  return `<td>${escapeHtml(text)}${detail ? `<small>${escapeHtml(detail)}</small>` : ''}</td>`;
+function renderCell({ text, detail, isHighlighted }: SummaryCell): string {
+  const content = isHighlighted ? `<mark>${escapeHtml(text)}</mark>` : escapeHtml(text);
+  return `<td>${content}${detail ? `<small>${escapeHtml(detail)}</small>` : ''}</td>`;
 }
 
 function renderTable({ labelHeading, cellHeadings, rows }: SummaryTable): string {

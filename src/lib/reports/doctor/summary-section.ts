@@ -4,6 +4,8 @@ export interface SummaryCell {
   text: string;
   /** A qualifier of `text`, such as its date. */
   detail?: string;
+  /** Marks a finding that the doctor should notice. */
+  isHighlighted?: boolean;
 }
 
 export interface SummaryTable {

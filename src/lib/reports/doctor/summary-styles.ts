@@ -12,7 +12,7 @@ export const LOGO_SVG = `<svg viewBox="0 0 32 32" aria-hidden="true">
 <path d="M15.5 18C23 22 5 22 9 32H20C12 25 29 22 16.5 18z" fill="${accentColor}"/>
 </svg>`;
 
-/** Uses system fonts, because the iOS renderer loads no local files. Color carries no meaning. */
+/** Uses system fonts, because the iOS renderer loads no local files. It is legible in grayscale. */
 export const SUMMARY_CSS = `
 @page { margin: ${PDF_MARGIN_PT}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -41,7 +41,7 @@ section { margin-top: 9pt; }
 section.highlighted { padding: 6pt 8pt; border: 1.5pt solid ${colors.critical}; border-radius: 7pt; }
 section.highlighted h2 { color: ${colors.critical}; }
 table { width: 100%; border-collapse: collapse; }
-tr, dl, footer { break-inside: avoid; }
+section, tr, footer { break-inside: avoid; }
 th, td {
   padding: 2pt 8pt 2pt 0;
   border-bottom: 0.5pt solid ${colors.cardBorder};
@@ -51,6 +51,7 @@ th, td {
 thead th, small, .caption, dt { font-size: 8.5pt; font-weight: 400; color: ${colors.textSecondary}; }
 tbody th { width: 30%; overflow-wrap: anywhere; }
 small { display: block; }
+mark { font-weight: 700; color: inherit; background: ${landscape.sun}; }
 dl { display: flex; gap: 4pt; margin-top: 2pt; }
 dl div { flex: 1; padding: 3pt 6pt; border-radius: 5pt; background: ${colors.controlBackground}; }
 dd { font-weight: 700; }

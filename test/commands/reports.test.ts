@@ -1,0 +1,71 @@
+import type { DoctorSummary } from '@/lib/reports/doctor/doctor-summary';
+import { FILE_TIMEOUT_MS } from '@/lib/services/files/file-service';
+import { TimeoutError } from '@/lib/services/timeout';
+import { createDoctorPdf } from '@/lib/state/commands/reports';
+import { createRuntime, type Runtime } from '@/lib/state/runtime';
+import { createUser } from '@test/test-runtime';
+
+const SUMMARY: DoctorSummary = {
+  title: 'Health summary',
+  subtitle: 'Age 72',
+  sections: [],
+  citations: [],
+  disclaimer: 'General wellness',
+};
+const UNUSED_TRIAL = { isUsed: false, savedHtml: null };
+
+function getTrialState({ store }: Runtime) {
+  const { entitlement, settings } = store.getState();
+  return { isUsed: entitlement.doctorPdfTrialUsed, savedHtml: settings.trialDoctorSummaryHtml };
+}
+
+describe('createDoctorPdf', () => {
+  it('keeps the used free try and its HTML across a restart', async () => {
+    const runtime = await createUser();
+    await createDoctorPdf(runtime, SUMMARY);
+    expect(getTrialState(createRuntime(runtime.services))).toEqual({
+      isUsed: true,
+      savedHtml: expect.stringContaining('<h1>Health summary</h1>'),
+    });
+  });
+
+  it('rejects a second summary on the free tier', async () => {
+    const runtime = await createUser();
+    await createDoctorPdf(runtime, SUMMARY);
+    await expect(createDoctorPdf(runtime, SUMMARY)).rejects.toThrow('access.doctorPdf is false');
+  });
+
+  it('does not use the free try when the render fails', async () => {
+    const runtime = await createUser();
+    runtime.services.files.mode = 'fail';
+    await expect(createDoctorPdf(runtime, SUMMARY)).rejects.toThrow();
+    expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
+  });
+
+  it('does not use the free try when the render times out', async () => {
+    const runtime = await createUser();
+    runtime.services.files.mode = 'hang';
+    const rejection = expect(createDoctorPdf(runtime, SUMMARY)).rejects.toThrow(TimeoutError);
+    await jest.advanceTimersByTimeAsync(FILE_TIMEOUT_MS);
+    await rejection;
+    expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
+  });
+
+  it('does not use the free try of a subscriber', async () => {
+    const runtime = await createUser({ isPro: true });
+    await createDoctorPdf(runtime, SUMMARY);
+    expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
+  });
+
+  it.each([
+    ['US', 'letter'],
+    ['CA', 'letter'],
+    ['GB', 'a4'],
+    [null, 'a4'],
+  ])('in region %s renders on %s paper', async (regionCode, expected) => {
+    const runtime = await createUser();
+    runtime.services.getRegionCode.mockReturnValue(regionCode);
+    const { uri } = await createDoctorPdf(runtime, SUMMARY);
+    expect(runtime.services.files.generatedFiles.get(uri)?.pageSize).toBe(expected);
+  });
+});
