@@ -1,0 +1,47 @@
+import type { CoachAnswer, CoachContext, CoachQuestion } from './coach-types';
+import { joinParagraphs, normalizeText } from './message-text';
+import { MEDICINE_PATTERN } from './model-reply';
+import { QUESTIONS } from './question-library';
+import { SAFETY_QUESTIONS } from './questions/safety-questions';
+
+/** Returns the question with the most matching patterns. The later question breaks a tie. */
+function findBestMatch(
+  normalizedText: string,
+  questions: readonly CoachQuestion[],
+): CoachQuestion | undefined {
+  return questions
+    .map((question) => ({
+      question,
+      matchCount: question.patterns.filter((pattern) => pattern.test(normalizedText)).length,
+    }))
+    .filter(({ matchCount }) => matchCount > 0)
+    .sort((a, b) => a.matchCount - b.matchCount)
+    .at(-1)?.question;
+}
+
+/** Finds the question closest to typed `text`. Medicines, then other safety topics, take priority. */
+export function matchQuestion(text: string): CoachQuestion | undefined {
+  const normalizedText = normalizeText(text);
+  if (MEDICINE_PATTERN.test(normalizedText)) return QUESTIONS.medicines;
+  return (
+    findBestMatch(normalizedText, Object.values(SAFETY_QUESTIONS)) ??
+    findBestMatch(normalizedText, Object.values(QUESTIONS))
+  );
+}
+
+/** These answers carry a warning or a referral that a model's rewording could omit. */
+export function requiresTemplate(question: CoachQuestion): boolean {
+  const questions: CoachQuestion[] = [
+    ...Object.values(SAFETY_QUESTIONS),
+    QUESTIONS.mood,
+    QUESTIONS.protein,
+  ];
+  return questions.includes(question);
+}
+
+export function answerUnmatchedQuestion(context: CoachContext): CoachAnswer {
+  const answer = QUESTIONS.today.getAnswer(context);
+  const introduction =
+    'I don’t have a good answer to that. I know about your goals, results and habits, so here is where you are today.';
+  return { ...answer, text: joinParagraphs([introduction], [answer.text]) };
+}
