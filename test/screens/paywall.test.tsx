@@ -142,7 +142,7 @@ describe('Settings > Subscription', () => {
 
     await renderApp({ services }, PATH);
 
-    expect(screen.getByText('Yearly plan, active through January 14, 2028.')).toBeOnTheScreen();
+    expect(screen.getByText('Active through January 14, 2028.')).toBeOnTheScreen();
   });
 
   it('shows the free plan after a foreground verification finds no subscription', async () => {

@@ -36,7 +36,7 @@ export default function SubscriptionScreen(): ReactNode {
       <ManageSubscriptionButton />
       {isPro && (
         <Text variant="secondary" centered>
-          Tap the button above to cancel. Deleting the app doesn’t cancel your plan.
+          To cancel, choose Manage subscription. Deleting the app doesn’t cancel your plan.
         </Text>
       )}
       {request.outcome && <OutcomeNotice outcome={request.outcome} />}

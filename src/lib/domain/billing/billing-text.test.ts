@@ -9,13 +9,13 @@ describe('getSubscriptionSummary', () => {
 
   it('shows the App Store’s expiry date', () => {
     expect(getSubscriptionSummary(entitlement, true, 'appStore').message).toBe(
-      'Monthly plan, active through January 21, 2027.',
+      'Active through January 21, 2027.',
     );
   });
 
   it('omits the derived expiry date on Google Play', () => {
     expect(getSubscriptionSummary(entitlement, true, 'googlePlay').message).toBe(
-      'Monthly plan. Google Play shows your next billing date.',
+      'Google Play shows your next billing date.',
     );
   });
 

@@ -89,7 +89,7 @@ export function getOutcomeMessage(
     case 'nothingToRestore':
       return {
         title: 'No subscription found',
-        message: `Check that you’re signed in to ${storeName} with the account you subscribed with.`,
+        message: `Check that ${storeName} is using the account you subscribed with.`,
       };
   }
 }
@@ -121,9 +121,9 @@ export function getSubscriptionSummary(
     };
   }
   // On Google Play, expiresAt is derived from the last verification and is not a renewal date.
-  const detail =
+  const message =
     storeId === 'appStore'
-      ? `, active through ${formatDate(expiresAt, 'monthDayYear')}.`
-      : '. Google Play shows your next billing date.';
-  return { title: 'Spryway Pro', message: `${PLAN_LABELS[plan]}${detail}` };
+      ? `Active through ${formatDate(expiresAt, 'monthDayYear')}.`
+      : 'Google Play shows your next billing date.';
+  return { title: `Spryway Pro, ${plan}`, message };
 }

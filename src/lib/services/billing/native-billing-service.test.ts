@@ -155,9 +155,20 @@ describe('purchase', () => {
     expect(nativeModule.acknowledgePurchase).toHaveBeenCalledWith('token');
   });
 
-  it('restores a subscription that is already owned', async () => {
-    nativeModule.purchase.mockResolvedValue({ code: 'alreadyOwned', purchases: [] });
+  it('opens the payment sheet for a second plan on iOS only', async () => {
+    nativeModule.purchase.mockResolvedValue({ code: 'cancelled', purchases: [] });
     nativeModule.getPurchases.mockResolvedValue([buildPurchase()]);
+
+    await billing.purchase('yearly');
+
+    expect(nativeModule.purchase).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
+  });
+
+  it('restores a subscription that is already owned', async () => {
+    nativeModule.purchase.mockImplementation(async () => {
+      nativeModule.getPurchases.mockResolvedValue([buildPurchase()]);
+      return { code: 'alreadyOwned', purchases: [] };
+    });
 
     expect((await billing.purchase('monthly')).status).toBe('ok');
   });

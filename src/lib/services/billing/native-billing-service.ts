@@ -61,6 +61,10 @@ function completePurchase(purchases: NativePurchase[]): PurchaseResult {
 }
 
 async function purchasePlan(planId: PlanId): Promise<PurchaseResult> {
+  // Play has no subscription groups, so it would bill a second plan alongside an existing one.
+  const existingPurchases = Platform.OS === 'android' ? await billingModule.getPurchases() : [];
+  if (existingPurchases.length > 0) return completePurchase(existingPurchases);
+
   const { code, purchases } = await billingModule.purchase(PRODUCT_IDS[planId]);
   switch (code) {
     case 'completed':
