@@ -9,9 +9,11 @@ import { Screen } from '@/components/ui/screen';
 import { METRIC_LABELS } from '@/lib/content/labels';
 import { HEALTH_METRICS } from '@/lib/content/taxonomy';
 import { listHealthValues } from '@/lib/db/repositories/health-samples';
+import { createRecord } from '@/lib/domain/collections';
 import { formatList } from '@/lib/domain/format';
 import { isUsableHealthValue } from '@/lib/domain/scoring/input-scores';
 import { getPeriodStart, type HistoryPeriod } from '@/lib/domain/trends/history-period';
+import { getMovingAverages } from '@/lib/domain/trends/trend-series';
 import { useAppState } from '@/lib/state/context';
 import { useHistoryQuery } from '@/lib/state/use-history-query';
 
@@ -23,13 +25,16 @@ export function HealthTrends(): ReactNode {
   const today = useAppState((state) => state.today);
   const isConnected = useAppState((state) => state.settings.healthConnection === 'connected');
   const [period, setPeriod] = useState<HistoryPeriod>('quarter');
-  const yearValues = useHistoryQuery(['healthTrends', today], (database) =>
-    listHealthValues(database, { start: getPeriodStart('year', today), end: today }).filter(
-      isUsableHealthValue,
-    ),
-  );
+  const series = useHistoryQuery(['healthTrends', today], (database) => {
+    const range = { start: getPeriodStart('year', today), end: today };
+    const values = listHealthValues(database, range).filter(isUsableHealthValue);
+    return createRecord(HEALTH_METRICS, (metric) =>
+      getMovingAverages(values.filter((sample) => sample.metric === metric)),
+    );
+  });
+  const recordedMetrics = HEALTH_METRICS.filter((metric) => series[metric].length > 0);
 
-  if (yearValues.length === 0) {
+  if (recordedMetrics.length === 0) {
     return (
       <Screen footer={<InputStepButton step="health" />}>
         <EmptyState
@@ -43,9 +48,7 @@ export function HealthTrends(): ReactNode {
   }
 
   const periodStart = getPeriodStart(period, today);
-  const periodValues = yearValues.filter(({ dayDate }) => dayDate >= periodStart);
-  const recordedMetrics = new Set(yearValues.map(({ metric }) => metric));
-  const missingLabels = HEALTH_METRICS.filter((metric) => !recordedMetrics.has(metric)).map(
+  const missingLabels = HEALTH_METRICS.filter((metric) => series[metric].length === 0).map(
     (metric) => METRIC_LABELS[metric].toLowerCase(),
   );
 
@@ -58,11 +61,11 @@ export function HealthTrends(): ReactNode {
       )}
       <ChangeSummary />
       <PeriodControl periods={['month', 'quarter', 'year']} value={period} onChange={setPeriod} />
-      {HEALTH_METRICS.filter((metric) => recordedMetrics.has(metric)).map((metric) => (
+      {recordedMetrics.map((metric) => (
         <MetricTrendCard
           key={metric}
           metric={metric}
-          values={periodValues.filter((sample) => sample.metric === metric)}
+          values={series[metric].filter(({ dayDate }) => dayDate >= periodStart)}
         />
       ))}
       {missingLabels.length > 0 && (

@@ -21,9 +21,13 @@ import {
 } from '@/lib/domain/explanations/metric-text';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
 import { compareHealthMetric } from '@/lib/domain/trends/detect-changes';
+import { getMetricAxisRange, MOVING_AVERAGE_DAYS } from '@/lib/domain/trends/trend-series';
 import { useAppState, useUser } from '@/lib/state/context';
 import { createStylesHook } from '@/lib/theme/theme';
 import { RADII, SPACING } from '@/lib/theme/tokens';
+
+/** A weekend without the watch does not break the line. */
+const MAX_GAP_DAYS = 3;
 
 interface AverageTileProps {
   label: string;
@@ -47,7 +51,7 @@ function AverageTile({ label, metric, value }: AverageTileProps): ReactNode {
 
 interface MetricTrendCardProps {
   metric: HealthMetric;
-  /** The values of `metric` to chart, oldest first. */
+  /** The moving averages of `metric` to chart, oldest first. */
   values: readonly DailyHealthValue[];
 }
 
@@ -62,7 +66,7 @@ export function MetricTrendCard({ metric, values }: MetricTrendCardProps): React
       <CardHeader
         {...icon}
         title={METRIC_LABELS[metric]}
-        subtitle={`Average, in ${getMetricUnit(metric, 0, profile.units)}`}
+        subtitle={`${MOVING_AVERAGE_DAYS}-day average, in ${getMetricUnit(metric, 0, profile.units)}`}
       />
       {comparison && (
         <Row gap="sm">
@@ -79,8 +83,14 @@ export function MetricTrendCard({ metric, values }: MetricTrendCardProps): React
         }))}
         formatValue={(value) => formatMetricNumber(metric, value, profile.units)}
         reference={
-          comparison ? { value: comparison.baselineValue, label: 'Your usual level' } : undefined
+          comparison
+            ? {
+                value: comparison.baselineValue,
+                label: `Your usual ${formatMetricValue(metric, comparison.baselineValue, profile.units)}`,
+              }
+            : undefined
         }
+        valueRange={getMetricAxisRange(metric, values)}
         maxGapDays={MAX_GAP_DAYS}
       />
       <Divider />
@@ -88,9 +98,6 @@ export function MetricTrendCard({ metric, values }: MetricTrendCardProps): React
     </Card>
   );
 }
-
-/** A weekend without the watch does not break the line. */
-const MAX_GAP_DAYS = 3;
 
 const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   tile: {
