@@ -78,7 +78,10 @@ export function AreaDetail({ area }: { area: IndexArea }): ReactNode {
             The formula is Spryway’s own planning assumption, informed by this research.
           </Text>
           {sourceKeys.map((sourceKey) => (
-            <SourceLink key={sourceKey} sourceKey={sourceKey} />
+            <Fragment key={sourceKey}>
+              <Divider />
+              <SourceLink sourceKey={sourceKey} />
+            </Fragment>
           ))}
         </Card>
       </Section>

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { INDEX_AREAS } from '@/lib/content/taxonomy';
 import { listDomainScores } from '@/lib/db/repositories/domain-scores';
+import { addLocalDays } from '@/lib/domain/calendar';
 import { getPeriodStart, type HistoryPeriod } from '@/lib/domain/trends/history-period';
 import { useAppState, useUser } from '@/lib/state/context';
 import { useHistoryQuery } from '@/lib/state/use-history-query';
@@ -15,9 +16,10 @@ import { AreaHistoryCard } from './area-history-card';
 export function AreaOverview(): ReactNode {
   const { index } = useUser().evaluation;
   const [period, setPeriod] = useState<HistoryPeriod>('quarter');
-  const start = useAppState((state) => getPeriodStart(period, state.today));
-  const scores = useHistoryQuery(['indexScores', start], (database) =>
-    listDomainScores(database, { start }).filter(({ kind }) => kind === 'index'),
+  const today = useAppState((state) => state.today);
+  const range = { start: getPeriodStart(period, today), end: addLocalDays(today, 1) };
+  const scores = useHistoryQuery(['indexScores', range], (database) =>
+    listDomainScores(database, range).filter(({ kind }) => kind === 'index'),
   );
 
   return (

@@ -2,6 +2,7 @@ import type { LocalDate } from '@/lib/domain/calendar';
 import type { DomainScore } from '@/lib/domain/entities';
 import { formatDate } from '@/lib/domain/format';
 import { getPeriodStart } from '@/lib/domain/trends/history-period';
+import { getAxisRange } from '@/lib/domain/trends/trend-series';
 
 type WeeklyScore = Pick<DomainScore, 'weekStart' | 'score'>;
 
@@ -24,12 +25,8 @@ export function getScoreChange(
   return { difference, text: `${direction} ${Math.abs(difference)} since ${startText}` };
 }
 
-/** Returns a padded value axis within 0 to 100, so that a change of one point looks small. */
 export function getScoreAxisRange(history: readonly WeeklyScore[]): [number, number] {
   const scores = history.map(({ score }) => score);
-  const roundToStep = (score: number): number => Math.round(score / AXIS_STEP) * AXIS_STEP;
-  return [
-    Math.max(0, roundToStep(Math.min(...scores)) - AXIS_STEP),
-    Math.min(100, roundToStep(Math.max(...scores)) + AXIS_STEP),
-  ];
+  const [minScore, maxScore] = getAxisRange(scores, AXIS_STEP);
+  return [minScore, Math.min(100, maxScore)];
 }
