@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Coffee from 'lucide-react-native/icons/coffee';
 import type { ReactNode } from 'react';
 
 import { ActionCheckbox } from '@/components/actions/action-checkbox';
@@ -7,6 +8,7 @@ import { joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/column';
 import { IconTile } from '@/components/ui/icon-tile';
+import { ListCard } from '@/components/ui/list-card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -51,6 +53,16 @@ interface PlanDayCardProps {
 /** The sessions of one day. Today's can be logged. */
 export function PlanDayCard({ weekday, sessions }: PlanDayCardProps): ReactNode {
   const isToday = useWeekdayIndex() === weekday;
+  if (isToday && sessions.length === 0)
+    return (
+      <ListCard
+        highlighted
+        icon={Coffee}
+        title="Today is a day off"
+        subtitle="Rest is part of the plan"
+      />
+    );
+
   return (
     <Card tint={isToday ? 'primary' : undefined}>
       <Row spaced gap="xs">

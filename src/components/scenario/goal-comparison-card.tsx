@@ -64,7 +64,7 @@ export function GoalComparisonCard({ goal, points, lockedAges }: GoalComparison)
     <Card tint={icon.color}>
       <CardHeader {...icon} title={title} subtitle={`Until age ${goal.targetAge}`} />
       <TrajectoryChart
-        ages={[...points.map(({ after }) => after.age), ...lockedAges]}
+        ages={points.map(({ after }) => after.age)}
         points={points.map(({ after }) => after)}
         baselinePoints={points.map(({ before }) => before)}
       />
