@@ -19,7 +19,7 @@ import { AnswerBubble } from './message-bubbles';
 import { resolveNextStep } from './next-step';
 
 interface CoachReplyProps {
-  message: CoachMessage;
+  message: Pick<CoachMessage, 'text' | 'sourceKey' | 'nextStepKey'>;
   isLatest: boolean;
 }
 

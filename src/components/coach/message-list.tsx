@@ -1,28 +1,25 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { CoachMessage } from '@/lib/domain/entities';
 import type { CoachExchange } from '@/lib/state/commands/coach';
 import { useServices } from '@/lib/state/context';
+import type { CoachConversation } from '@/lib/state/use-coach-conversation';
 import { SPACING } from '@/lib/theme/tokens';
 
 import { CoachReply } from './coach-reply';
 import { PendingAnswerBubble, QuestionBubble } from './message-bubbles';
 
+/** A question above this offset is readable with the screen's header and its counter in view. */
+const MIN_SCROLL_OFFSET = 160;
+
 interface MessageListProps {
-  messages: readonly CoachMessage[];
-  pendingText: string | null;
-  newExchange: CoachExchange | null;
+  conversation: CoachConversation;
   /** Called once for each new question, with the offset that brings it to the top of the screen. */
   onScrollRequest: (offset: number) => void;
 }
 
-export function MessageList({
-  messages,
-  pendingText,
-  newExchange,
-  onScrollRequest,
-}: MessageListProps): ReactNode {
+export function MessageList({ conversation, onScrollRequest }: MessageListProps): ReactNode {
+  const { messages, pendingText, newExchange, unsavedExchange } = conversation;
   const { screenReader } = useServices();
   const reportedExchangeRef = useRef<CoachExchange | null>(null);
   const latestQuestion = messages.findLast(({ role }) => role === 'user');
@@ -33,9 +30,8 @@ export function MessageList({
   }, [newExchange, screenReader]);
 
   function reportLayout({ nativeEvent }: LayoutChangeEvent): void {
-    // The screen's header, which has the counter, stays in view above the first question.
-    const isFirstQuestion = pendingText === null ? latestQuestion === messages[0] : !latestQuestion;
-    onScrollRequest(isFirstQuestion ? 0 : nativeEvent.layout.y - SPACING.md);
+    const offset = nativeEvent.layout.y - SPACING.md;
+    onScrollRequest(offset < MIN_SCROLL_OFFSET ? 0 : offset);
   }
 
   function reportFirstLayout(event: LayoutChangeEvent): void {
@@ -55,6 +51,12 @@ export function MessageList({
         ) : (
           <CoachReply key={message.id} message={message} isLatest={message === messages.at(-1)} />
         ),
+      )}
+      {unsavedExchange && (
+        <>
+          <QuestionBubble text={unsavedExchange.questionText} onLayout={reportLayout} />
+          <CoachReply message={unsavedExchange.answer} isLatest />
+        </>
       )}
       {pendingText !== null && (
         <>

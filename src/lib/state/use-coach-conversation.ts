@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import {
@@ -16,7 +15,8 @@ import {
   saveCoachExchange,
 } from './commands/coach';
 import { useAppState, useRuntime, useUser } from './context';
-import { useCommand } from './use-command';
+import { setErrorMessage } from './runtime';
+import { SAVE_ERROR_MESSAGE, useCommand } from './use-command';
 import { useHistoryQuery } from './use-history-query';
 
 const EXCHANGE_MESSAGE_COUNT = 2;
@@ -24,7 +24,7 @@ const PAGE_MESSAGE_COUNT = 10;
 /** The suggestions change after a tap, so the second tap of a double tap can hit another question. */
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
-interface CoachConversation extends CoachMessagePage {
+export interface CoachConversation extends CoachMessagePage {
   /** The questions that count toward this week's quota. */
   askedTexts: string[];
   remainingCount: number;
@@ -32,6 +32,8 @@ interface CoachConversation extends CoachMessagePage {
   pendingText: string | null;
   /** The exchange that was stored last since the screen mounted. */
   newExchange: CoachExchange | null;
+  /** An urgent exchange whose write failed. Its safety advice is shown regardless. */
+  unsavedExchange: CoachExchange | null;
   sendSelectedQuestion: (question: CoachQuestion) => void;
   /** Resolves to true once the question and its answer are stored. */
   sendTypedQuestion: (text: string) => Promise<boolean>;
@@ -45,6 +47,8 @@ export function useCoachConversation(): CoachConversation {
   const isUnlimited = useAppState((state) => state.access.unlimitedCoach);
   const [messageLimit, setMessageLimit] = useState(EXCHANGE_MESSAGE_COUNT);
   const [newExchange, setNewExchange] = useState<CoachExchange | null>(null);
+  const [unsavedExchange, setUnsavedExchange] = useState<CoachExchange | null>(null);
+  const [pendingText, setPendingText] = useState<string | null>(null);
   const lastTapTimeRef = useRef(-Infinity);
   const executeSave = useCommand(saveCoachExchange);
   const history = useHistoryQuery(['coach', weekStart, messageLimit], (database) => ({
@@ -54,39 +58,49 @@ export function useCoachConversation(): CoachConversation {
 
   function saveExchange(exchange: CoachExchange): boolean {
     const outcome = executeSave(exchange);
-    if (!outcome.ok || !outcome.value) return false;
+    const isSaved = outcome.ok && outcome.value;
+    setUnsavedExchange(isSaved || exchange.countsTowardQuota ? null : exchange);
+    if (!isSaved) return false;
     setMessageLimit((limit) => limit + EXCHANGE_MESSAGE_COUNT);
     setNewExchange(exchange);
     return true;
   }
 
-  const typedQuestion = useMutation({
-    mutationFn: async (text: string) => {
-      const exchange = await answerTypedQuestion(runtime, text);
-      return exchange !== null && saveExchange(exchange);
-    },
-    // The mutation's variables hold typed health text, which must not outlive the screen.
-    gcTime: 0,
-  });
-
   /** Records a tap. Returns false for the second tap of a double tap, and while an answer is pending. */
   function acceptTap(): boolean {
     const time = runtime.services.clock.getNow().getTime();
-    if (typedQuestion.isPending || Math.abs(time - lastTapTimeRef.current) < DOUBLE_TAP_INTERVAL_MS)
+    if (pendingText !== null || Math.abs(time - lastTapTimeRef.current) < DOUBLE_TAP_INTERVAL_MS)
       return false;
     lastTapTimeRef.current = time;
     return true;
   }
 
+  // useMutation would clear its pending state one render after the save, showing the question twice.
+  async function sendTypedQuestion(text: string): Promise<boolean> {
+    if (!acceptTap()) return false;
+    setPendingText(text);
+    try {
+      const exchange = await answerTypedQuestion(runtime, text);
+      return exchange !== null && saveExchange(exchange);
+    } catch (error) {
+      console.warn('Command answerTypedQuestion failed', error);
+      setErrorMessage(runtime, SAVE_ERROR_MESSAGE);
+      return false;
+    } finally {
+      setPendingText(null);
+    }
+  }
+
   return {
     ...history,
+    unsavedExchange,
     newExchange,
     remainingCount: getRemainingMessageCount(history.askedTexts.length, isUnlimited),
-    pendingText: typedQuestion.isPending ? typedQuestion.variables : null,
+    pendingText,
     sendSelectedQuestion: (question) => {
       if (acceptTap()) saveExchange(answerSelectedQuestion(runtime, question));
     },
-    sendTypedQuestion: async (text) => acceptTap() && (await typedQuestion.mutateAsync(text)),
+    sendTypedQuestion,
     loadEarlierMessages: () => setMessageLimit((limit) => limit + PAGE_MESSAGE_COUNT),
   };
 }

@@ -43,9 +43,7 @@ export default function CoachScreen(): ReactNode {
         />
       )}
       <MessageList
-        messages={messages}
-        pendingText={pendingText}
-        newExchange={conversation.newExchange}
+        conversation={conversation}
         onScrollRequest={(y) => scrollRef.current?.scrollTo({ y, animated: !isReducedMotion })}
       />
       <PauseNotice />

@@ -2,7 +2,7 @@ import type { CoachAnswer, CoachContext, CoachQuestion } from './coach-types';
 import { joinParagraphs, normalizeText } from './message-text';
 import { MEDICINE_PATTERN } from './model-reply';
 import { QUESTIONS } from './question-library';
-import { SAFETY_QUESTIONS } from './questions/safety-questions';
+import { SAFETY_TOPIC_QUESTIONS } from './questions/safety-questions';
 
 /** Returns the question with the most matching patterns. The later question breaks a tie. */
 function findBestMatch(
@@ -24,7 +24,7 @@ export function matchQuestion(text: string): CoachQuestion | undefined {
   const normalizedText = normalizeText(text);
   if (MEDICINE_PATTERN.test(normalizedText)) return QUESTIONS.medicines;
   return (
-    findBestMatch(normalizedText, Object.values(SAFETY_QUESTIONS)) ??
+    findBestMatch(normalizedText, Object.values(SAFETY_TOPIC_QUESTIONS)) ??
     findBestMatch(normalizedText, Object.values(QUESTIONS))
   );
 }
@@ -32,7 +32,7 @@ export function matchQuestion(text: string): CoachQuestion | undefined {
 /** These answers carry a warning or a referral that a model's rewording could omit. */
 export function requiresTemplate(question: CoachQuestion): boolean {
   const questions: CoachQuestion[] = [
-    ...Object.values(SAFETY_QUESTIONS),
+    ...Object.values(SAFETY_TOPIC_QUESTIONS),
     QUESTIONS.mood,
     QUESTIONS.protein,
   ];

@@ -3,7 +3,7 @@ import { GOAL_QUESTIONS } from './questions/goal-questions';
 import { HABIT_QUESTIONS } from './questions/habit-questions';
 import { PROGRESS_QUESTIONS } from './questions/progress-questions';
 import { RESULT_QUESTIONS } from './questions/result-questions';
-import { SAFETY_QUESTIONS } from './questions/safety-questions';
+import { SAFETY_TOPIC_QUESTIONS } from './questions/safety-questions';
 import { WEEK_QUESTIONS } from './questions/week-questions';
 
 export interface QuestionTopic {
@@ -17,7 +17,7 @@ export const QUESTIONS = {
   ...PROGRESS_QUESTIONS,
   ...RESULT_QUESTIONS,
   ...HABIT_QUESTIONS,
-  ...SAFETY_QUESTIONS,
+  ...SAFETY_TOPIC_QUESTIONS,
 };
 
 const TOPICS: QuestionTopic[] = [
@@ -26,7 +26,7 @@ const TOPICS: QuestionTopic[] = [
   { title: 'Your progress', questions: Object.values(PROGRESS_QUESTIONS) },
   { title: 'Your results', questions: Object.values(RESULT_QUESTIONS) },
   { title: 'Everyday habits', questions: Object.values(HABIT_QUESTIONS) },
-  { title: 'Staying safe', questions: Object.values(SAFETY_QUESTIONS) },
+  { title: 'Staying safe', questions: Object.values(SAFETY_TOPIC_QUESTIONS) },
 ];
 
 export function getQuestionText({ text }: CoachQuestion, context: CoachContext): string {

@@ -4,7 +4,7 @@ import { isStarted } from '@/lib/domain/actions/progression';
 import { toLocalDate } from '@/lib/domain/calendar';
 import { findCurrentCheckIn } from '@/lib/domain/checks/assessment';
 import { listDueChecks } from '@/lib/domain/checks/check-rules';
-import { getFallRiskNote } from '@/lib/domain/explanations/trajectory-text';
+import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import { hasPersistentLowMood } from '@/lib/domain/safety/low-mood';
 import { detectHealthChanges } from '@/lib/domain/trends/detect-changes';
 
@@ -30,7 +30,7 @@ function listRelevantQuestions(context: CoachContext): CoachQuestion[] {
     [QUESTIONS.exerciseSafety, safety.isPaused || safety.isReturningGradually],
     [QUESTIONS.pauseOptions, safety.isPaused],
     [QUESTIONS.mood, hasPersistentLowMood(records.checkIns)],
-    [QUESTIONS.falls, getFallRiskNote(safety, evaluation.inputs) !== null],
+    [QUESTIONS.falls, findFallRisk(safety, evaluation.inputs) !== null],
     [QUESTIONS.today, !findCurrentCheckIn(context)],
     [QUESTIONS.exerciseSafety, !safety.hasAnsweredQuestions],
     [QUESTIONS.tooLate, !lowestGoal],

@@ -45,10 +45,10 @@ const FALL_PHRASES = [
 ];
 
 const CHEST_PAIN_PHRASES = [
-  `chest${UP_TO_3_WORDS} ?${CHEST_SENSATION}`,
+  `chests?${UP_TO_3_WORDS} ?${CHEST_SENSATION}`,
   `${CHEST_SENSATION}${UP_TO_3_WORDS} chest`,
   'heart ?attack|angina|palpitations?',
-  'heart (?:is |was |keeps |has been )?(?:racing|pounding|skipping|fluttering|hurts|pain)',
+  'hearts? (?:is |was |keeps |has been )?(?:racing|pounding|skipping|fluttering|hurts|pain)',
   'pain (?:\\w+ )?(?:in|down|to) my (?:left arm|jaw)',
 ];
 

@@ -1,6 +1,5 @@
-import { DOMAIN_DEFINITIONS } from '@/lib/content/domains';
 import { STATUS_LABELS } from '@/lib/content/labels';
-import type { Domain } from '@/lib/content/taxonomy';
+import { CHECK_TYPES, type Domain } from '@/lib/content/taxonomy';
 import {
   answerDuringPause,
   answerWithExercise,
@@ -12,13 +11,19 @@ import {
 import type { CoachAnswer, CoachContext, CoachQuestion } from '@/lib/domain/coach/coach-types';
 import { joinParagraphs, type OptionalText } from '@/lib/domain/coach/message-text';
 import { answerMissingInput } from '@/lib/domain/coach/result-text';
+import { isOneOf } from '@/lib/domain/collections';
 import type { Goal } from '@/lib/domain/entities';
 import { formatOutlookHeadline, getOutlook } from '@/lib/domain/explanations/outlook';
-import { DOMAIN_PHRASES, getFallRiskNote } from '@/lib/domain/explanations/trajectory-text';
-import { getGoalTitle, getGoalWeights } from '@/lib/domain/goals/goal-rules';
+import {
+  DOMAIN_PHRASES,
+  getFallRiskNote,
+  listMissingSteps,
+} from '@/lib/domain/explanations/trajectory-text';
+import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
 import type { GoalProjection, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
 import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
 
+const STEP_METRICS = { checkIn: 'activityDays', health: 'steps' } as const;
 const ESTIMATE_TEXT = 'That is an estimate that assumes nothing changes, not a prediction.';
 const MOBILITY_FINDING: Finding = {
   text: 'What you do matters: in a large trial, people over 70 who took up walking, strength and balance work were more likely to stay mobile.',
@@ -44,13 +49,12 @@ export function describeGoalStatus(
   return `“${getGoalTitle(goal, records.profile.units)}” is ${STATUS_LABELS[status]} at ${age}.`;
 }
 
-/** Asks for the input of the unscored domain that has the most weight in a goal. */
+/** Asks for the first input that the Trajectory screen lists as missing. */
 function answerWithoutProjection(context: CoachContext): CoachAnswer {
-  const [missing] = context.records.goals
-    .flatMap(getGoalWeights)
-    .filter(({ domain }) => context.evaluation.domains[domain] === null)
-    .sort((a, b) => b.weight - a.weight);
-  const [{ metric }] = DOMAIN_DEFINITIONS[missing?.domain ?? 'strength'].inputs;
+  const [step = 'chairStand'] = context.records.goals.flatMap((goal) =>
+    listMissingSteps(goal, context.evaluation.domains),
+  );
+  const metric = isOneOf(CHECK_TYPES, step) ? step : STEP_METRICS[step];
   return answerMissingInput(
     metric,
     context,
@@ -101,7 +105,7 @@ function answerOutlook(context: CoachContext): CoachAnswer {
     `${formatOutlookHeadline(outlook)}.`,
     !isUniform && outlook.detail,
     ESTIMATE_TEXT,
-    `A good place to focus is ${DOMAIN_PHRASES[lowest.reasonDomain]}.`,
+    `A good place to focus is your ${DOMAIN_PHRASES[lowest.reasonDomain]}.`,
   ]);
 }
 
@@ -112,7 +116,7 @@ function answerLowestGoal(context: CoachContext): CoachAnswer {
   return answerWithAction(context, reasonDomain, [
     describeGoalStatus(goal, headline, context),
     others.length > 0 ? 'That is the lowest of your estimates, and it can change.' : ESTIMATE_TEXT,
-    `The part with the most room to grow is ${DOMAIN_PHRASES[reasonDomain]}, where you score ${context.evaluation.domains[reasonDomain]} out of 100.`,
+    `The part with the most room to grow is your ${DOMAIN_PHRASES[reasonDomain]}, where you score ${context.evaluation.domains[reasonDomain]} out of 100.`,
   ]);
 }
 
@@ -144,7 +148,7 @@ function answerAtRisk(context: CoachContext): CoachAnswer {
     ? answerWithAction(context, reasonDomain, [
         definition,
         describeGoalStatus(goal, headline, context),
-        `The main reason is ${DOMAIN_PHRASES[reasonDomain]}.`,
+        `Start with your ${DOMAIN_PHRASES[reasonDomain]}.`,
       ])
     : answerWithTrajectory(context, [
         definition,

@@ -53,7 +53,10 @@ export const RESULT_QUESTIONS = {
   },
   legStrength: {
     text: 'How does my leg strength compare?',
-    patterns: [/\b(strength|strong\b)/, /\b(legs?|chair|stands|strength score)\b/],
+    patterns: [
+      /\b(strength|strong\b)/,
+      /\b(legs?|chair|stands|strength score|(is|hows) my strength)\b/,
+    ],
     getAnswer: (context) =>
       answerComparison(context, {
         metric: 'chairStand',

@@ -18,8 +18,8 @@ import type {
 import { joinParagraphs, type OptionalText } from '@/lib/domain/coach/message-text';
 import { MEDICINE_PATTERN } from '@/lib/domain/coach/model-reply';
 import { quoteInput } from '@/lib/domain/coach/result-text';
-import { getFallRiskNote } from '@/lib/domain/explanations/trajectory-text';
 import { formatList } from '@/lib/domain/format';
+import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import { hasPersistentLowMood } from '@/lib/domain/safety/low-mood';
 
 const SAFETY_LEVEL_TEXTS: Record<SafetyLevel, string> = {
@@ -113,7 +113,7 @@ function answerFalls(context: CoachContext): CoachAnswer {
   const falls = safety.recentEvents.filter(({ trigger }) => trigger === 'fall');
   const facts = [
     falls.length > 0 ? describeSafetyEvents(falls) : quoteInput('balance4', context),
-    getFallRiskNote(safety, evaluation.inputs) && 'That is worth telling your doctor.',
+    findFallRisk(safety, evaluation.inputs) && 'That is worth telling your doctor.',
   ];
   if (safety.isPaused) {
     return {
@@ -150,14 +150,14 @@ function answerDoctorVisit(context: CoachContext): CoachAnswer {
         ? '“When is it safe for me to be active again?”'
         : '“Is there any exercise I should avoid?”',
     ],
-    [getFallRiskNote(safety, evaluation.inputs) && '“Can you check my risk of falling?”'],
+    [findFallRisk(safety, evaluation.inputs) && '“Can you check my risk of falling?”'],
     [joints.length > 0 && `“What would help my ${formatList(joints)} pain?”`],
     [hasPersistentLowMood(records.checkIns) && '“What support is there for low mood?”'],
     ['“Could any of my medicines make me unsteady?”'],
   );
 }
 
-export const SAFETY_QUESTIONS = {
+export const SAFETY_TOPIC_QUESTIONS = {
   exerciseSafety: {
     text: ({ safety }) =>
       safety.isPaused ? 'When can I exercise again?' : 'Is it safe for me to exercise?',
