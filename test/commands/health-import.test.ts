@@ -9,6 +9,7 @@ import {
 } from '@/lib/state/commands/health';
 import { importHealthSamples } from '@/lib/state/commands/health-import';
 import { createPendingPromise } from '@dev/fake-modes';
+import { restoreBackupText, saveBackupText } from '@test/backup-commands';
 import { buildHealthValues } from '@test/builders';
 import { createFakeHealthSource } from '@test/fakeHealthSource';
 import { createConnectedUser, listStoredValues } from '@test/health-runtime';
@@ -205,6 +206,12 @@ describe('a running import', () => {
     ['Delete all data', deleteAllData],
   ])('writes nothing after %s', async (_, command) => {
     await runDuringImport(() => command(runtime));
+    expect(listStoredValues(runtime, 'steps')).toEqual([]);
+  });
+
+  it('writes nothing after a restore', async () => {
+    const backupText = await saveBackupText(runtime);
+    await runDuringImport(() => restoreBackupText(runtime, backupText));
     expect(listStoredValues(runtime, 'steps')).toEqual([]);
   });
 

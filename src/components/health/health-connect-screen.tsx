@@ -1,95 +1,86 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
-import { METRIC_ICONS } from '@/components/icons';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { CardHeader } from '@/components/ui/card-header';
 import { Notice } from '@/components/ui/notice';
 import { Screen, type ScreenProps } from '@/components/ui/screen';
-import { METRIC_LABELS } from '@/lib/content/labels';
-import { HEALTH_METRICS } from '@/lib/content/taxonomy';
-import { ignoreRejection } from '@/lib/services/ignore-rejection';
+import type { HealthMetric } from '@/lib/content/taxonomy';
 import { connectHealthStore } from '@/lib/state/commands/health';
 import { useAppState, useRuntime } from '@/lib/state/context';
+import { useHealthAvailability } from '@/lib/state/use-health';
+
+import { HealthAccessNotice } from './health-access-notice';
+import { HealthMetricList } from './health-metric-list';
+import { ReadOnlyNotice } from './read-only-notice';
+
+const METRIC_PURPOSES: Record<HealthMetric, string> = {
+  steps: 'For walking and endurance',
+  walkSpeed: 'For walking',
+  sleepMin: 'For recovery',
+  restingHr: 'For recovery',
+  flights: 'For everyday activity',
+};
 
 interface HealthConnectScreenProps extends Pick<ScreenProps, 'step' | 'onBack'> {
-  onDone: () => void;
+  /** Adds a button that continues without a connection. */
+  onSkip?: () => void;
 }
 
+/** Shown while `settings.healthConnection` is "disconnected" or "denied". */
 export function HealthConnectScreen({
-  onDone,
+  onSkip,
   ...screenProps
 }: HealthConnectScreenProps): ReactNode {
   const runtime = useRuntime();
-  const { health } = runtime.services;
   const isDenied = useAppState((state) => state.settings.healthConnection === 'denied');
-  const availability =
-    useQuery({ queryKey: ['healthAvailability'], queryFn: health.getAvailability }).data ??
-    'available';
-  const connect = useMutation({
+  const availability = useHealthAvailability();
+  const scrollRef = useRef<ScrollView>(null);
+  const connection = useMutation({
     mutationFn: () => connectHealthStore(runtime),
-    onSuccess: (isGranted) => {
-      if (isGranted) onDone();
-    },
+    // At large text sizes, the notice about the outcome is several screens above the button.
+    onSettled: () => scrollRef.current?.scrollTo({ y: 0, animated: false }),
   });
+  const isAvailable = availability === 'available';
+  const isBlocked = isDenied || !isAvailable;
 
-  const footer =
-    availability === 'available' && !isDenied ? (
-      <>
-        <Button label="Connect" isBusy={connect.isPending} onPress={() => connect.mutate()} />
-        <Button variant="text" label="Skip" onPress={onDone} />
-      </>
-    ) : (
-      <Button label="Continue without it" onPress={onDone} />
-    );
+  const connectButton = isAvailable ? (
+    <Button
+      variant={isDenied ? 'text' : 'primary'}
+      label={isDenied ? 'Ask me again' : 'Connect'}
+      isBusy={connection.isPending}
+      onPress={connection.mutate}
+    />
+  ) : undefined;
+  const footer = onSkip ? (
+    <>
+      {isBlocked && <Button label="Continue without it" onPress={onSkip} />}
+      {connectButton}
+      {!isBlocked && <Button variant="text" label="Skip" onPress={onSkip} />}
+    </>
+  ) : (
+    connectButton
+  );
 
   return (
     <Screen
       {...screenProps}
       title="Add your health data?"
-      subtitle={`It’s optional. With your permission, Spryway reads five things from ${health.storeName}.`}
+      subtitle={`It’s optional. If you allow it, Spryway reads five things from ${runtime.services.health.storeName}.`}
       footer={footer}
+      scrollRef={scrollRef}
     >
-      {isDenied && (
-        <Notice
-          isAnnounced
-          color="AtRisk"
-          title="Permission wasn’t given"
-          message="Spryway still works with your checks and check-ins. You can allow access at any time."
-        >
-          <Button
-            variant="outline"
-            label="Open system settings"
-            onPress={() => ignoreRejection(health.openSettings())}
-          />
-        </Notice>
-      )}
-      {availability !== 'available' && (
-        <Notice
-          color="AtRisk"
-          title={`${health.storeName} isn’t available`}
-          message="Spryway still works with your checks and check-ins."
-        />
-      )}
-      {connect.isError && (
+      <HealthAccessNotice availability={availability} />
+      {connection.isError && (
         <Notice
           isAnnounced
           color="AtRisk"
           title="We couldn’t connect"
-          message="Try again, or skip this and connect later in Settings."
+          message="Please try again. Spryway also works without it."
         />
       )}
-      <Card>
-        {HEALTH_METRICS.map((metric) => (
-          <CardHeader key={metric} {...METRIC_ICONS[metric]} title={METRIC_LABELS[metric]} />
-        ))}
-      </Card>
-      <Notice
-        icon={ShieldCheck}
-        message="Spryway only reads. It never changes your health data, and nothing leaves this phone."
-      />
+      <HealthMetricList descriptions={METRIC_PURPOSES} />
+      <ReadOnlyNotice />
     </Screen>
   );
 }
