@@ -11,7 +11,7 @@ describe('Trajectory for a free user aged 72', () => {
 
   it('shows the next decade with its reason', () => {
     expect(
-      screen.getByLabelText('At 80. On Track. Working on strength would help most.'),
+      screen.getByLabelText('At 80. On Track. Working on your strength would help.'),
     ).toBeOnTheScreen();
   });
 

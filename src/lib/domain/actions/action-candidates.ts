@@ -5,11 +5,8 @@ import { compareLocalDates } from '@/lib/domain/calendar';
 import { isActionAllowed, isExercise } from '@/lib/domain/safety/eligibility';
 import type { UserStatus } from '@/lib/domain/user-status';
 
-import { listRecentActions } from './action-history';
+import { listPastActions, listPastLeadActions } from './action-history';
 import { getTargetLevel } from './progression';
-
-/** After a week with a non-exercise action, exercise comes first for this many weeks. */
-const EXERCISE_PRIORITY_WEEKS = 3;
 
 /** Keeps, of each progression, the hardest of `allowedActions` at or below the user's level. */
 function filterByLevel(
@@ -24,6 +21,14 @@ function filterByLevel(
   const history = records.weeklyActions.filter(
     (action) => action.weekStart < weekStart || action.state === 'declined',
   );
+  // The swap for an action that was too hard is never harder than that action.
+  const maxLevel = Math.min(
+    ...history
+      .filter((action) => action.weekStart === weekStart && action.declineReason === 'tooHard')
+      .map(({ actionKey }) => getAction(actionKey))
+      .filter(({ domains }) => domains[0] === domain)
+      .map(({ difficultyLevel }) => difficultyLevel ?? 1),
+  );
   const progressionKeys = new Set(
     allowedActions.flatMap(({ progressionKey }) => progressionKey ?? []),
   );
@@ -35,7 +40,8 @@ function filterByLevel(
     );
     return allowedActions.findLast(
       (action) =>
-        action.progressionKey === progressionKey && (action.difficultyLevel ?? 1) <= targetLevel,
+        action.progressionKey === progressionKey &&
+        (action.difficultyLevel ?? 1) <= Math.min(targetLevel, maxLevel),
     );
   });
   return allowedActions.filter(
@@ -49,8 +55,9 @@ function getRotationKey(action: ActionDefinition): string {
 }
 
 /**
- * Lists the allowed actions of `domain` that fit the user's level, best first: a level swap that the
- * user asked for, then exercise if it has priority, then the least recently offered.
+ * Lists the allowed actions of `domain` that fit the user's level, best first. A level swap that the
+ * user asked for leads. Exercise alternates with one-time prevention tasks. The least recently
+ * offered action breaks a tie.
  */
 export function listActionCandidates(
   domain: Domain,
@@ -65,16 +72,17 @@ export function listActionCandidates(
     else if (declineReason === 'tooHard' || declineReason === 'tooEasy')
       levelSwapKeys.add(rotationKey);
   }
-  const hasExercisePriority = listRecentActions(user, EXERCISE_PRIORITY_WEEKS).some(
-    ({ actionKey, rank }) => {
-      const action = getAction(actionKey);
-      return !isExercise(action) && (rank === 1 || action.domains[0] === domain);
-    },
-  );
+  const previousActions = [
+    listPastLeadActions(user).at(-1),
+    listPastActions(user)
+      .map(({ actionKey }) => getAction(actionKey))
+      .findLast(({ domains }) => domains[0] === domain),
+  ];
+  const followsExercise = previousActions.every((action) => action && isExercise(action));
 
   const getPriority = (action: ActionDefinition): number => {
     if (levelSwapKeys.has(getRotationKey(action))) return 2;
-    return hasExercisePriority && isExercise(action) ? 1 : 0;
+    return Number(followsExercise ? action.repeatIntervalWeeks !== null : isExercise(action));
   };
   const getLastOfferedWeek = (action: ActionDefinition): string =>
     lastOfferedWeeks.get(getRotationKey(action)) ?? '';

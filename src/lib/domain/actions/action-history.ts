@@ -1,4 +1,4 @@
-import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
+import { type ActionDefinition, DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
 import { ACTIONS, getAction } from '@/lib/content/actions/action-library';
 import { addLocalDays } from '@/lib/domain/calendar';
 import type { WeeklyAction } from '@/lib/domain/entities';
@@ -7,22 +7,27 @@ import type { UserStatus } from '@/lib/domain/user-status';
 
 /** Whole weeks after the week of the decline, so the exclusion lasts at least 28 days. */
 export const DECLINED_ACTION_EXCLUSION_WEEKS = 4;
-export const MAX_CONSECUTIVE_WEEKS = 3;
+const MAX_CONSECUTIVE_WEEKS = 3;
 
 type HistoryInput = Pick<UserStatus, 'records' | 'weekStart'>;
 
-/** Lists the actions of the `weekCount` weeks before this one that the user did not decline. */
-export function listRecentActions(
-  { records, weekStart }: HistoryInput,
-  weekCount: number,
-): WeeklyAction[] {
-  const firstWeekStart = addLocalDays(weekStart, -7 * weekCount);
+/** Lists the actions of earlier weeks that the user did not decline, oldest first. */
+export function listPastActions({ records, weekStart }: HistoryInput): WeeklyAction[] {
   return records.weeklyActions.filter(
-    (action) =>
-      action.weekStart >= firstWeekStart &&
-      action.weekStart < weekStart &&
-      action.state !== 'declined',
+    (action) => action.weekStart < weekStart && action.state !== 'declined',
   );
+}
+
+export function listRecentActions(input: HistoryInput, weekCount: number): WeeklyAction[] {
+  const firstWeekStart = addLocalDays(input.weekStart, -7 * weekCount);
+  return listPastActions(input).filter(({ weekStart }) => weekStart >= firstWeekStart);
+}
+
+/** Lists the ranked actions that held rank 1 in earlier weeks, oldest first. */
+export function listPastLeadActions(input: HistoryInput): ActionDefinition[] {
+  return listPastActions(input)
+    .filter(({ rank, actionKey }) => rank === 1 && actionKey !== DOCTOR_ACTION_KEY)
+    .map(({ actionKey }) => getAction(actionKey));
 }
 
 export function getDeclinedActionKeys({ records, weekStart }: HistoryInput): Set<string> {

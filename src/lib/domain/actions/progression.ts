@@ -1,6 +1,5 @@
 import { getAction } from '@/lib/content/actions/action-library';
 import type { WeeklyAction } from '@/lib/domain/entities';
-import { clampNumber } from '@/lib/domain/number-input';
 import { MIN_ON_TRACK_SCORE, MIN_STRONG_SCORE } from '@/lib/domain/scoring/projection';
 import { LOW_FUNCTION_MAX_SCORE } from '@/lib/domain/scoring/score-measurement';
 
@@ -23,7 +22,8 @@ export function isStarted(action: WeeklyAction): boolean {
  * Returns the level, 1 to 3, to offer next in one progression.
  *
  * @param history The progression's ended or declined weekly actions, oldest first.
- * @param domainScore Sets the first level. Below On Track, only "too easy" leads to level 3.
+ * @param domainScore Sets the first level, and opens an untried level after one completed week.
+ *   Below On Track, only "too easy" leads to level 3.
  */
 export function getTargetLevel(history: readonly WeeklyAction[], domainScore: number): number {
   const latest = history.at(-1);
@@ -43,5 +43,10 @@ export function getTargetLevel(history: readonly WeeklyAction[], domainScore: nu
   const maxLevel = Math.max(level, domainScore >= MIN_ON_TRACK_SCORE ? 3 : 2);
 
   if (skippedCount === WEEKS_PER_LEVEL_CHANGE) return Math.max(1, level - 1);
-  return completedCount >= WEEKS_PER_LEVEL_CHANGE ? clampNumber(level + 1, 1, maxLevel) : level;
+  if (completedCount >= WEEKS_PER_LEVEL_CHANGE) return Math.min(level + 1, maxLevel);
+  const hasOutgrownLevel =
+    completedCount > 0 &&
+    getStartingLevel(domainScore) > level &&
+    history.every((action) => getLevel(action) <= level);
+  return hasOutgrownLevel ? level + 1 : level;
 }

@@ -8,11 +8,11 @@ import { listActionCandidates } from './action-candidates';
 import {
   getCooldownActionKeys,
   getDeclinedActionKeys,
-  listRecentActions,
-  MAX_CONSECUTIVE_WEEKS,
+  listPastLeadActions,
 } from './action-history';
-import { rankDomains } from './domain-ranking';
+import { rankDomains, rotateDomains } from './domain-ranking';
 import { isStarted } from './progression';
+import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 
 export const MAX_ACTION_COUNT = 3;
 
@@ -27,20 +27,15 @@ export function getActionDomain(actionKey: string): Domain {
   return getAction(actionKey).domains[0];
 }
 
-/**
- * Orders the domains by benefit. With one action a week, the runner-up leads for a week after the
- * first domain has led for 3, so that a user is not left training one domain all year.
- */
 function orderDomains(user: UserStatus, actionCount: number): Domain[] {
   const ranking = rankDomains(user.evaluation);
-  const [first, second, ...rest] = ranking;
-  const leadingWeeks = listRecentActions(user, MAX_CONSECUTIVE_WEEKS).filter(
-    ({ actionKey, rank }) => rank === 1 && getActionDomain(actionKey) === first?.domain,
+  if (actionCount > 1) return ranking.map(({ domain }) => domain);
+  const pastLeadDomains = listPastLeadActions(user).map(({ domains }) => domains[0]);
+  return rotateDomains(
+    ranking,
+    pastLeadDomains,
+    findFallRisk(user.safety, user.evaluation.inputs) !== null,
   );
-  const shouldRotate = actionCount === 1 && leadingWeeks.length >= MAX_CONSECUTIVE_WEEKS;
-  const order =
-    shouldRotate && first && second && second.benefit > 0 ? [second, first, ...rest] : ranking;
-  return order.map(({ domain }) => domain);
 }
 
 /** Returns the keys of the actions to show this week, by rank, each from a different domain. */

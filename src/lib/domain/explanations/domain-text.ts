@@ -33,9 +33,9 @@ export const INPUT_STEP_LABELS: Record<InputStep, string> = {
 };
 
 export const RANGE_POSITION_LABELS: Record<RangePosition, string> = {
-  below: 'below typical for your age',
+  below: 'below the typical range',
   within: 'typical for your age',
-  above: 'above typical for your age',
+  above: 'above the typical range',
 };
 
 const INPUT_TEMPLATES: Record<Exclude<NormMetric, 'chairStand'>, (valueText: string) => string> = {

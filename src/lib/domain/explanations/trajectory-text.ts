@@ -5,11 +5,22 @@ import { formatDate } from '@/lib/domain/format';
 import { getGoalWeights } from '@/lib/domain/goals/goal-rules';
 import type { SafetyStatus } from '@/lib/domain/safety/safety-status';
 import type { DomainScores, InputScores, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
-import { TANDEM_STAGE_COUNT } from '@/lib/domain/scoring/score-measurement';
 
 import { getDomainInputStep, type InputStep } from './domain-text';
+import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 
 export const ESTIMATE_NOTICE = 'An estimate, not a prediction';
+
+/** Names each domain as something that a person can work on. */
+export const DOMAIN_PHRASES: Record<Domain, string> = {
+  strength: 'strength',
+  balance: 'balance',
+  walking: 'walking',
+  endurance: 'endurance',
+  recovery: 'sleep and rest',
+  mind: 'mood',
+  connection: 'social life',
+};
 
 export function formatAgeLabel(age: number, currentAge: number): string {
   return age === currentAge ? 'Now' : `At ${age}`;
@@ -21,34 +32,39 @@ export function describeStatusReason(
   reasonDomain: Domain,
   currentAge: number,
 ): string {
-  const label = DOMAIN_LABELS[reasonDomain];
-  if (point.age === currentAge) return `${label} has the most room to grow.`;
+  const phrase = DOMAIN_PHRASES[reasonDomain];
+  if (point.age === currentAge) return `${DOMAIN_LABELS[reasonDomain]} has the most room to grow.`;
   switch (point.status) {
     case 'Strong':
-      return `Keep up your ${label.toLowerCase()} habits to stay here.`;
+      return `Look after your ${phrase} to stay here.`;
     case 'OnTrack':
-      return `Working on ${label.toLowerCase()} would help most.`;
+      return `Working on your ${phrase} would help.`;
     case 'AtRisk':
-      return `Needs attention if nothing changes, ${label.toLowerCase()} most of all.`;
+      return `Needs attention if nothing changes. Start with your ${phrase}.`;
   }
 }
 
-/** Lists the steps that would fill the goal's domains without data, by descending weight. */
-export function listMissingSteps(goal: Goal, domains: DomainScores): InputStep[] {
-  const missingWeights = getGoalWeights(goal)
+/** Lists the goal's domains without data, by descending weight. */
+export function listMissingDomains(goal: Goal, domains: DomainScores): Domain[] {
+  return getGoalWeights(goal)
     .filter(({ domain }) => domains[domain] === null)
-    .sort((a, b) => b.weight - a.weight);
-  return [...new Set(missingWeights.map(({ domain }) => getDomainInputStep(domain)))];
+    .sort((a, b) => b.weight - a.weight)
+    .map(({ domain }) => domain);
+}
+
+/** Lists the steps that would fill the goal's domains without data. The optional health step is last. */
+export function listMissingSteps(goal: Goal, domains: DomainScores): InputStep[] {
+  const steps = new Set(listMissingDomains(goal, domains).map(getDomainInputStep));
+  return [...steps].sort((a, b) => Number(a === 'health') - Number(b === 'health'));
 }
 
 /** Returns the fall risk note that is shown beside any status, or null. */
 export function getFallRiskNote(safety: SafetyStatus, inputs: InputScores): string | null {
-  const fall = safety.recentEvents.findLast(({ trigger }) => trigger === 'fall');
-  if (fall) {
-    return `You told us about a fall on ${formatDate(fall.reportedDate, 'monthDay')}. Whatever your status, it is worth telling your doctor.`;
-  }
-  if (inputs.balance4 && inputs.balance4.value < TANDEM_STAGE_COUNT) {
-    return 'Not holding a heel-to-toe stand for 10 seconds is linked with falls. Whatever your status, it is worth telling your doctor.';
-  }
-  return null;
+  const risk = findFallRisk(safety, inputs);
+  if (!risk) return null;
+  const fact =
+    risk.cause === 'recentFall'
+      ? `You told us about a fall on ${formatDate(risk.reportedDate, 'monthDay')}.`
+      : 'Not holding a heel-to-toe stand for 10 seconds is linked with falls.';
+  return `${fact} Whatever your status, it is worth telling your doctor.`;
 }
