@@ -12,11 +12,11 @@ export function listCheckResults(database: Database, range: DateRange): CheckRes
     .select()
     .from(checkResults)
     .where(matchTimestampRange(checkResults.takenAt, range))
-    .orderBy(checkResults.takenAt, INSERTION_ORDER)
+    .orderBy(INSERTION_ORDER)
     .all();
 }
 
-/** Lists the results of `type`, newest first. Without `limit` it lists them all. */
+/** Lists the results of `type`, last saved first. Without `limit` it lists them all. */
 export function listLatestCheckResults(
   database: Database,
   type: CheckType,
@@ -26,7 +26,7 @@ export function listLatestCheckResults(
     .select()
     .from(checkResults)
     .where(eq(checkResults.type, type))
-    .orderBy(desc(checkResults.takenAt), desc(INSERTION_ORDER))
+    .orderBy(desc(INSERTION_ORDER))
     .limit(limit)
     .all();
 }
