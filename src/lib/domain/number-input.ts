@@ -4,6 +4,8 @@ export interface NumberRule {
   isInteger: boolean;
   /** Appended to the range in the error message, such as "kg". */
   unit?: string;
+  /** Replaces "number" in the error message, such as "year". */
+  noun?: string;
 }
 
 export type ParseResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
@@ -30,9 +32,9 @@ export function parseNumberInput(text: string, rule: NumberRule): ParseResult<nu
   if (DECIMAL_PATTERN.test(normalizedText) && isValidNumber(value, rule))
     return { ok: true, value };
 
-  const type = rule.isInteger ? 'a whole number' : 'a number';
+  const noun = rule.noun ?? (rule.isInteger ? 'whole number' : 'number');
   const unit = rule.unit ? ` ${rule.unit}` : '';
-  return { ok: false, message: `Enter ${type} from ${rule.min} to ${rule.max}${unit}.` };
+  return { ok: false, message: `Enter a ${noun} from ${rule.min} to ${rule.max}${unit}.` };
 }
 
 export function clampNumber(value: number, min: number, max: number): number {

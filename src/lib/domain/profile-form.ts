@@ -35,7 +35,7 @@ const WEIGHT_RULES: Record<UnitSystem, NumberRule> = {
 const NOT_PROVIDED: ParseResult<null> = { ok: true, value: null };
 
 export function getBirthYearRule(now: Date): NumberRule {
-  return { min: MIN_BIRTH_YEAR, max: now.getFullYear() - MIN_AGE, isInteger: true };
+  return { min: MIN_BIRTH_YEAR, max: now.getFullYear() - MIN_AGE, isInteger: true, noun: 'year' };
 }
 
 function formatHeightFields(

@@ -30,13 +30,8 @@ export interface Palette extends Record<ColorToken, string> {
   landscape: LandscapeColors;
 }
 
-const DARK_COLORS = {
-  isDark: true,
-  textPrimary: '#F8F5FA',
-  critical: '#FF9C9C',
-  Strong: '#5EE3AE',
-  OnTrack: '#9CC4FF',
-  AtRisk: '#FCCB57',
+/** The domain colors of the dark palettes. Outlined shapes use them as fills in every palette. */
+export const DOMAIN_FILL_COLORS: Record<Domain, string> = {
   strength: '#FF9C8A',
   balance: '#C9A8FF',
   walking: '#5EE3AE',
@@ -44,6 +39,16 @@ const DARK_COLORS = {
   recovery: '#9CB4FF',
   mind: '#67DDF0',
   connection: '#FCCB57',
+};
+
+const DARK_COLORS = {
+  isDark: true,
+  textPrimary: '#F8F5FA',
+  critical: '#FF9C9C',
+  Strong: '#5EE3AE',
+  OnTrack: '#9CC4FF',
+  AtRisk: '#FCCB57',
+  ...DOMAIN_FILL_COLORS,
 };
 
 export const PALETTES: Record<PaletteKey, Palette> = {

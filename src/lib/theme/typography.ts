@@ -3,7 +3,7 @@ export const FONT_FAMILIES = {
   headingBold: 'Outfit_700Bold',
   body: 'Figtree_400Regular',
   bodyStrong: 'Figtree_600SemiBold',
-  mono: 'JetBrainsMono_500Medium',
+  mono: 'JetBrainsMono_600SemiBold',
 } as const;
 
 export interface TextVariantStyle {
