@@ -1,4 +1,4 @@
-import Accessibility from 'lucide-react-native/icons/accessibility';
+import Bandage from 'lucide-react-native/icons/bandage';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -19,7 +19,7 @@ export default function LimitationsScreen(): ReactNode {
 
   return (
     <Screen
-      icon={Accessibility}
+      icon={Bandage}
       title="Does any of this apply to you?"
       subtitle="We leave out exercises that may not suit you."
       footer={

@@ -24,6 +24,7 @@ export default function SetupLayout(): ReactNode {
         <Stack.Screen name="setup/profile" />
       </Stack.Protected>
       <Stack.Screen name="welcome" />
+      <Stack.Screen name="restore" />
     </ThemedStack>
   );
 }

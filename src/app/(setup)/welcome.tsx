@@ -14,6 +14,7 @@ import { acceptDisclaimer } from '@/lib/state/commands/setup';
 import { useCommand } from '@/lib/state/use-command';
 import { createStylesHook } from '@/lib/theme/theme';
 import { SPACING } from '@/lib/theme/tokens';
+import { Row } from '@/components/ui/row';
 
 export default function WelcomeScreen(): ReactNode {
   const styles = useStyles();
@@ -27,7 +28,7 @@ export default function WelcomeScreen(): ReactNode {
   return (
     <ScrollView
       bounces={false}
-      contentContainerStyle={[styles.screen, { paddingBottom: insets.bottom + SPACING.md }]}
+      contentContainerStyle={[styles.screen, { paddingBottom: insets.bottom }]}
     >
       <View style={styles.illustration}>
         <Landscape variant="cover" surface="background" />
@@ -45,7 +46,17 @@ export default function WelcomeScreen(): ReactNode {
           </Text>
         </Column>
         <Notice icon={Stethoscope} message={WELLNESS_NOTICE} />
-        <Button label="Continue" onPress={startSetup} />
+        <Column gap="none">
+          <Button label="Continue" onPress={startSetup} />
+          <Row spaced>
+            <Button
+              variant="text"
+              label="Restore from a backup"
+              onPress={() => router.navigate('/restore')}
+            />
+            <Button variant="text" label="Privacy" onPress={() => router.navigate('/privacy')} />
+          </Row>
+        </Column>
       </Column>
     </ScrollView>
   );

@@ -1,7 +1,7 @@
-import Check from 'lucide-react-native/icons/check';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { type ReactNode, useState } from 'react';
 
-import { Chip } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
 import { getAction } from '@/lib/content/actions/action-library';
 import type { WeeklyAction } from '@/lib/domain/entities';
 import { logActionToday } from '@/lib/state/commands/actions';
@@ -11,7 +11,7 @@ import { useCommand } from '@/lib/state/use-command';
 import { ActionCompletionDialog } from './action-completion-dialog';
 import { CompletionCheckbox } from './completion-checkbox';
 
-/** Logs `action` for today, or undoes that. An action completed on an earlier day shows "Done". */
+/** Logs `action` for today, or undoes that. An action completed on an earlier day shows a badge. */
 export function ActionCheckbox({ action }: { action: WeeklyAction }): ReactNode {
   const today = useWeekdayIndex();
   const logToday = useCommand(logActionToday);
@@ -19,7 +19,7 @@ export function ActionCheckbox({ action }: { action: WeeklyAction }): ReactNode 
   const { title, domains } = getAction(action.actionKey);
   const isLoggedToday = action.loggedWeekdays.includes(today);
   if (action.state === 'done' && !isLoggedToday)
-    return <Chip icon={Check} color="Strong" label="Done" />;
+    return <Icon icon={BadgeCheck} color="Strong" size={40} />;
 
   function changeLog(isLogged: boolean): void {
     const outcome = logToday(action.actionKey, isLogged);

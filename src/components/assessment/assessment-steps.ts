@@ -1,4 +1,4 @@
-import Accessibility from 'lucide-react-native/icons/accessibility';
+import Bandage from 'lucide-react-native/icons/bandage';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 
 import { type ColoredIcon, METRIC_ICONS } from '@/components/icons';
@@ -9,7 +9,7 @@ export const ASSESSMENT_STEP_DETAILS: Record<
   ColoredIcon & { title: string; subtitle: string; path: string }
 > = {
   limitations: {
-    icon: Accessibility,
+    icon: Bandage,
     color: 'mind',
     title: 'Aches and aids',
     subtitle: 'One question',

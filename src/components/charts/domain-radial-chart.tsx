@@ -12,6 +12,7 @@ import type { DomainScores } from '@/lib/domain/scoring/evaluation';
 import { useTheme } from '@/lib/theme/theme';
 
 import { ChartPosition } from './chart-position';
+import { DOMAIN_FILL_COLORS } from '@/lib/theme/palettes';
 
 /** In a view box from -100 to 100. */
 const INNER_RADIUS = 15;
@@ -61,8 +62,8 @@ export function DomainRadialChart({ scores }: { scores: DomainScores }): ReactNo
               {score !== null && (
                 <Path
                   d={getSegmentPath(score)}
-                  fill={colors[domain]}
-                  fillOpacity={0.68}
+                  fill={DOMAIN_FILL_COLORS[domain]}
+                  fillOpacity={colors.isDark ? 0.68 : 1}
                   stroke={colors[domain]}
                   strokeLinejoin="round"
                 />

@@ -9,8 +9,10 @@ import { useTheme } from '@/lib/theme/theme';
 import { MIN_TARGET_SIZE } from '@/lib/theme/tokens';
 
 import { type AnswerInputProps, NumberOptions } from './number-options';
+import { ProgressBar } from '@/components/ui/progress-bar';
 
 const RATINGS = [1, 2, 3, 4, 5];
+const THUMB_SIZE = 34;
 
 /** A 1 to 5 rating. The screen reader gets the buttons only, because a slider has no empty state. */
 export function RatingInput({
@@ -35,17 +37,20 @@ export function RatingInput({
           {value ? `${value} of 5` : '1 to 5'}
         </Text>
       </Column>
-      <View aria-hidden>
+      <View aria-hidden style={styles.sliderFrame}>
+        <View style={styles.track}>
+          <ProgressBar fraction={((value ?? 1) - 1) / 4} color={color} />
+        </View>
         <Slider
           minimumValue={1}
           maximumValue={5}
           step={1}
           tapToSeek
           value={value ?? 3}
-          minimumTrackTintColor={value ? colors[color] : colors.cardBorder}
-          maximumTrackTintColor={colors.cardBorder}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
           thumbTintColor={value ? colors.textPrimary : colors.controlBorder}
-          thumbSize={34}
+          thumbSize={THUMB_SIZE}
           onValueChange={onChange}
           style={styles.slider}
         />
@@ -68,5 +73,8 @@ export function RatingInput({
 
 const styles = StyleSheet.create({
   readout: { minHeight: 76, justifyContent: 'center' },
-  slider: { height: MIN_TARGET_SIZE, marginHorizontal: '4%' },
+  sliderFrame: { justifyContent: 'center', marginHorizontal: '4%' },
+  // Replaces the native track, which is too thin to see well.
+  track: { position: 'absolute', left: THUMB_SIZE / 2, right: THUMB_SIZE / 2 },
+  slider: { height: MIN_TARGET_SIZE },
 });

@@ -14,6 +14,8 @@ import { listDueChecks } from '@/lib/domain/checks/check-rules';
 import { capitalizeText, formatList } from '@/lib/domain/format';
 import { useAppState, useUser } from '@/lib/state/context';
 import { ReminderOffer } from '@/components/reminders/reminder-offer';
+import { WeeklyPlanLink } from '@/components/plan/weekly-plan-link';
+import { HealthChangeCard } from '@/components/trends/health-change-card';
 
 /** The notes and prompts under Home's three answers. */
 export function FollowUpCards(): ReactNode {
@@ -29,6 +31,7 @@ export function FollowUpCards(): ReactNode {
     <>
       <LowMoodCard />
       {!user.safety.isPaused && <FallRiskNotice />}
+      <HealthChangeCard />
       {dueLabels.length > 0 && (
         <ListCard
           highlighted
@@ -52,6 +55,7 @@ export function FollowUpCards(): ReactNode {
           onPress={() => router.navigate('/check-in')}
         />
       )}
+      <WeeklyPlanLink />
     </>
   );
 }

@@ -14,6 +14,8 @@ import { useAppState, useUser } from '@/lib/state/context';
 import { createStylesHook } from '@/lib/theme/theme';
 import { SPACING } from '@/lib/theme/tokens';
 
+const MAX_LARGE_HEADLINE_LENGTH = 26;
+
 /** The first answer on Home: where the user is heading. */
 export function OutlookCard(): ReactNode {
   const styles = useStyles();
@@ -24,12 +26,10 @@ export function OutlookCard(): ReactNode {
   const allRows = outlook
     ? getTrajectoryRows(outlook.points, evaluation.age, canSeeAllDecades)
     : [evaluation.age, ...listDecadeAges(evaluation.age)].map((age) => ({ age, point: null }));
-  const rows = allRows
-    .slice(0, canSeeAllDecades ? 4 : 3)
-    .map(({ age, point }) => ({
-      label: formatAgeLabel(age, evaluation.age),
-      status: point?.status,
-    }));
+  const rows = allRows.slice(0, canSeeAllDecades ? 4 : 3).map(({ age, point }) => ({
+    label: formatAgeLabel(age, evaluation.age),
+    status: point?.status,
+  }));
   const nodes = rows.map(({ label, status }): TimelineNode => ({
     label,
     state: status ?? (outlook ? 'locked' : 'unknown'),
@@ -42,6 +42,8 @@ export function OutlookCard(): ReactNode {
         `${ESTIMATE_NOTICE}.`,
       )
     : `${NO_DATA_LABEL} for an estimate yet.`;
+  // A long headline is smaller, so that all three answers fit on the screen.
+  const variant = headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'cardTitle' : 'headline';
   const timelineText = rows.map(
     ({ label, status }) => status && `${label}: ${STATUS_LABELS[status]}`,
   );
@@ -55,15 +57,15 @@ export function OutlookCard(): ReactNode {
       <TrajectoryTimeline nodes={nodes} />
       <View style={styles.text}>
         {outlook ? (
-          <Text variant="headline">
+          <Text variant={variant}>
             {outlook.prefix}{' '}
-            <Text variant="headline" color={outlook.status}>
+            <Text variant={variant} color={outlook.status}>
               {STATUS_LABELS[outlook.status]}
             </Text>{' '}
             {outlook.suffix}
           </Text>
         ) : (
-          <Text variant="headline">{headline}</Text>
+          <Text variant={variant}>{headline}</Text>
         )}
         <Text variant="secondary">{detail}</Text>
       </View>

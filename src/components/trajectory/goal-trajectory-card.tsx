@@ -20,6 +20,7 @@ import type { Goal } from '@/lib/domain/entities';
 import {
   describeStatusReason,
   formatAgeLabel,
+  listMissingDomains,
   listMissingSteps,
 } from '@/lib/domain/explanations/trajectory-text';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
@@ -28,6 +29,7 @@ import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
 import { useAppState, useUser } from '@/lib/state/context';
 
 import { StatusChip } from './status-chip';
+import { formatList } from '@/lib/domain/format';
 
 function ProjectionDetails({
   goal,
@@ -83,8 +85,25 @@ function ProjectionDetails({
   );
 }
 
+function MissingDataDetails({ goal }: { goal: Goal }): ReactNode {
+  const { domains } = useUser().evaluation;
+  const [nextStep] = listMissingSteps(goal, domains);
+  const missingLabels = listMissingDomains(goal, domains).map((domain) =>
+    DOMAIN_LABELS[domain].toLowerCase(),
+  );
+  return (
+    <>
+      <Row>
+        <Chip icon={CircleDashed} label={NO_DATA_LABEL} />
+      </Row>
+      <Text variant="secondary">{`Still to measure: ${formatList(missingLabels)}.`}</Text>
+      {nextStep && <InputStepButton step={nextStep} />}
+    </>
+  );
+}
+
 export function GoalTrajectoryCard({ goal, projection }: GoalTrajectory): ReactNode {
-  const { records, evaluation } = useUser();
+  const { records } = useUser();
   const icon = getGoalIcon(goal.presetKey);
 
   return (
@@ -97,15 +116,7 @@ export function GoalTrajectoryCard({ goal, projection }: GoalTrajectory): ReactN
       {projection ? (
         <ProjectionDetails goal={goal} projection={projection} />
       ) : (
-        <>
-          <Row>
-            <Chip icon={CircleDashed} label={NO_DATA_LABEL} />
-          </Row>
-          <Text variant="secondary">A few minutes will show where this goal is heading.</Text>
-          {listMissingSteps(goal, evaluation.domains).map((step) => (
-            <InputStepButton key={step} step={step} />
-          ))}
-        </>
+        <MissingDataDetails goal={goal} />
       )}
     </Card>
   );

@@ -3,6 +3,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Column } from './column';
 import { Row } from './row';
 import { Text } from './text';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/lib/theme/tokens';
 
 interface SectionProps extends PropsWithChildren {
   title: string;
@@ -12,7 +14,7 @@ interface SectionProps extends PropsWithChildren {
 
 export function Section({ title, detail, children }: SectionProps): ReactNode {
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.section}>
       <Row spaced gap="xs">
         <Text role="heading" variant="label" color="textSecondary">
           {title}
@@ -27,3 +29,5 @@ export function Section({ title, detail, children }: SectionProps): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginTop: SPACING.xs } });

@@ -42,6 +42,7 @@ export function TextField({ label, hint, error, ...props }: TextFieldProps): Rea
           { fontFamily, fontSize },
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
+          props.editable === false && styles.disabled,
         ]}
         {...props}
       />
@@ -64,5 +65,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     color: colors.textPrimary,
   },
   focused: { borderColor: colors.primary },
+  disabled: { borderColor: colors.cardBorder, backgroundColor: 'transparent' },
   invalid: { borderColor: colors.AtRisk },
 }));

@@ -41,7 +41,7 @@ export default function AbilitiesScreen(): ReactNode {
                 feature="index"
                 icon={ChartSpline}
                 color="primary"
-                subtitle="Your history in each area"
+                subtitle="With your history"
                 path="/areas"
               />
               <FeatureCard

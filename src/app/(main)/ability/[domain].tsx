@@ -14,6 +14,7 @@ import { DOMAINS } from '@/lib/content/taxonomy';
 import { isOneOf } from '@/lib/domain/collections';
 import { describeDomain } from '@/lib/domain/explanations/domain-text';
 import { useUser } from '@/lib/state/context';
+import { ExplainResultCard } from '@/components/coach/explain-result-card';
 
 export default function DomainScreen(): ReactNode {
   const { domain } = useLocalSearchParams();
@@ -29,6 +30,7 @@ export default function DomainScreen(): ReactNode {
         score={evaluation.domains[domain]}
         reason={describeDomain(domain, evaluation, records.profile)}
       />
+      <ExplainResultCard domain={domain} />
       <DomainActionSection domain={domain} />
       <Section title="What goes into your score">
         {inputs.map(({ metric }) => (

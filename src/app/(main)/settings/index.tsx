@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Accessibility from 'lucide-react-native/icons/accessibility';
+import Bandage from 'lucide-react-native/icons/bandage';
 import Archive from 'lucide-react-native/icons/archive';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -53,7 +53,7 @@ export default function SettingsScreen(): ReactNode {
           onPress={() => router.navigate('/settings/goals')}
         />
         <ListCard
-          icon={Accessibility}
+          icon={Bandage}
           color="mind"
           title="Aches and aids"
           subtitle={limitationsText || 'None'}
