@@ -58,6 +58,16 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+/** Presses a button twice before React renders again, as a fast double tap can. */
+export async function pressTwice(name: Name) {
+  const button = screen.getByRole('button', { name });
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(1);
+}
+
 export function enterText(label: Name, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
