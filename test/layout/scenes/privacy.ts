@@ -1,0 +1,3 @@
+import type { Scene } from '@test/layout/scene';
+
+export const scenes: Scene[] = [{ name: 'before-setup', path: '/privacy' }];
