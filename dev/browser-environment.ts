@@ -23,37 +23,40 @@ interface StoredPreview {
   modes: Record<string, string>;
 }
 
-/** Applies the URL options of docs/development.md, and removes `sample` so that a reload keeps data. */
-function applyUrlOptions(fakes: SharedFakes): Pick<DevEnvironment, 'sampleKey' | 'showsMenu'> {
+/** Returns the URL options of docs/development.md, and removes those that must not apply again on reload. */
+function consumeUrlOptions(): Partial<Record<string, string>> {
   const url = new URL(window.location.href);
   const options = Object.fromEntries(url.searchParams);
-  const { sample, now, fontScale, screenshot } = options;
-
-  setFakeModes(fakes, options);
-  if (now) fakes.clock.setNow(new Date(now));
-  if (fontScale) emulateFontScale(Number(fontScale));
-  if (screenshot) emulateSafeAreaInsets();
-  url.searchParams.delete('sample');
+  for (const name of ['sample', 'now']) url.searchParams.delete(name);
   window.history.replaceState(null, '', url);
-  return { sampleKey: isOneOf(SAMPLE_KEYS, sample) ? sample : undefined, showsMenu: !screenshot };
+  return options;
 }
 
 /** Runs SQLite as WebAssembly, and keeps the database and the fakes' state in IndexedDB. */
 export async function createBrowserEnvironment(fakes: SharedFakes): Promise<DevEnvironment> {
+  const { sample, now, fontScale = 1, screenshot, snapshot, ...modes } = consumeUrlOptions();
+  const storageKey = snapshot ? `${STORAGE_KEY}:${snapshot}` : STORAGE_KEY;
   const [sqlJs, stored] = await Promise.all([
     initSqlJs({ locateFile: () => wasmUrl }),
-    get<StoredPreview>(STORAGE_KEY),
+    get<StoredPreview>(storageKey),
   ]);
   const client = new sqlJs.Database(stored?.databaseBytes);
   const database = drizzle(client);
+  document.getElementById('root')?.setAttribute('role', 'main');
   if (stored) {
     fakes.clock.offsetMs = stored.clockOffsetMs;
     setFakeModes(fakes, stored.modes);
     if (stored.entitlement) fakes.entitlementStore.write(stored.entitlement);
   }
 
+  setFakeModes(fakes, modes);
+  if (now) fakes.clock.setNow(new Date(now));
+  emulateFontScale(Number(fontScale));
+  if (screenshot) emulateSafeAreaInsets();
+
   return {
-    ...applyUrlOptions(fakes),
+    sampleKey: isOneOf(SAMPLE_KEYS, sample) ? sample : undefined,
+    showsMenu: !screenshot,
     services: {
       openDatabase: () => database,
       TimePicker: FakeTimePicker,
@@ -64,6 +67,8 @@ export async function createBrowserEnvironment(fakes: SharedFakes): Promise<DevE
       },
     },
     persistState: () => {
+      // A snapshot is written once, when its sample is loaded.
+      if (snapshot && !sample) return Promise.resolve();
       const databaseBytes = client.export();
       // export() reopens the connection, which resets its pragmas.
       initializeDatabase(database);
@@ -73,7 +78,7 @@ export async function createBrowserEnvironment(fakes: SharedFakes): Promise<DevE
         clockOffsetMs: fakes.clock.offsetMs,
         modes: getFakeModes(fakes),
       };
-      return set(STORAGE_KEY, preview);
+      return set(storageKey, preview);
     },
   };
 }

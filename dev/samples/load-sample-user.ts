@@ -57,14 +57,14 @@ function recordInputs(runtime: Runtime, sample: SampleUser, weekIndex: number): 
 function logActions(
   runtime: Runtime,
   { clock }: FakeServices,
-  maxDayCount: number,
+  missedDayCount: number,
   endTime: Date,
 ): void {
   const monday = clock.getNow();
   for (const { actionKey } of getUserState(runtime.store.getState()).actions) {
     for (const weekday of LOGGING_WEEKDAYS.slice(
       0,
-      Math.min(maxDayCount, getAction(actionKey).daysPerWeek),
+      getAction(actionKey).daysPerWeek - missedDayCount,
     )) {
       const day = addDays(monday, weekday);
       if (toLocalDate(day) >= toLocalDate(endTime)) continue;
@@ -101,7 +101,8 @@ export function loadSampleUser(runtime: Runtime, services: FakeServices, sample:
     for (let weekIndex = 0; weekIndex <= sample.weekCount; weekIndex += 1) {
       clock.setNow(getMonday(weekIndex));
       recordInputs(runtime, sample, weekIndex);
-      logActions(runtime, services, weekIndex % 5 === 2 ? 1 : 7, endTime);
+      // The current week is still open, and so was every fifth week before it.
+      logActions(runtime, services, (sample.weekCount - weekIndex) % 5 === 0 ? 1 : 0, endTime);
     }
   }
 

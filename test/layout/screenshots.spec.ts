@@ -1,6 +1,6 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { openScene } from './scene';
+import { test } from './fixtures';
 import { SCENES } from './scenes';
 
 const DEVICES = {
@@ -28,8 +28,8 @@ function measureOverflow(page: Page) {
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
   for (const scene of SCENES) {
-    test(`${scene.name} @${deviceName}`, async ({ browser }) => {
-      const page = await openScene(browser, scene, device);
+    test(`${scene.name} @${deviceName}`, async ({ openScene }) => {
+      const page = await openScene(scene, device);
       await page.waitForTimeout(200);
       await page.setViewportSize({
         width: device.width,
@@ -39,7 +39,6 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
       await page.screenshot({ path: `screenshots/${deviceName}/${scene.name}.png` });
 
       expect(await page.pageErrors()).toEqual([]);
-      await page.context().close();
     });
   }
 }
