@@ -30,7 +30,7 @@ export function AreaBarChart({ scores }: { scores: IndexScores }): ReactNode {
         const score = scores[area];
         return (
           <View key={area} style={styles.column}>
-            <Text variant="chartNumber">{score ?? '–'}</Text>
+            <Text variant="chartLabel">{score ?? '–'}</Text>
             <View style={[styles.track, { backgroundColor: applyOpacity(color, 0.14) }]}>
               <View style={{ height: `${score ?? 0}%`, backgroundColor: color }} />
             </View>

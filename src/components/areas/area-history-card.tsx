@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Equal from 'lucide-react-native/icons/equal';
 import type { ReactNode } from 'react';
 
+import { InputStepButton } from '@/components/abilities/input-step-button';
 import { HistoryChart } from '@/components/charts/history-chart';
 import type { ColoredIcon } from '@/components/icons';
 import { getChangeIcon } from '@/components/trends/change-icon';
@@ -18,7 +19,11 @@ import { Text } from '@/components/ui/text';
 import { INDEX_AREA_DEFINITIONS } from '@/lib/content/index-areas';
 import { NO_DATA_LABEL } from '@/lib/content/labels';
 import type { IndexArea } from '@/lib/content/taxonomy';
-import { describeArea } from '@/lib/domain/areas/area-breakdown';
+import {
+  describeArea,
+  listAreaTerms,
+  listMissingTermSteps,
+} from '@/lib/domain/areas/area-breakdown';
 import { getScoreAxisRange, getScoreChange } from '@/lib/domain/areas/area-history';
 import { parseLocalDate } from '@/lib/domain/calendar';
 import type { DomainScore } from '@/lib/domain/entities';
@@ -46,6 +51,7 @@ export function AreaHistoryCard({ area, history }: AreaHistoryCardProps): ReactN
   const icon = AREA_ICONS[area];
   const score = user.evaluation.index[area];
   const reason = joinLabel(score === null && NO_DATA_LABEL, describeArea(area, user, today));
+  const [missingStep] = listMissingTermSteps(listAreaTerms(area, user));
   const change = getScoreChange(history, today);
 
   return (
@@ -68,17 +74,21 @@ export function AreaHistoryCard({ area, history }: AreaHistoryCardProps): ReactN
           </Row>
         )}
       </Column>
-      <HistoryChart
-        name={label}
-        color={icon.color}
-        points={history.map((row) => ({
-          time: parseLocalDate(row.weekStart).getTime(),
-          value: row.score,
-        }))}
-        valueRange={getScoreAxisRange(history)}
-        formatValue={formatNumber}
-        maxGapDays={7}
-      />
+      {history.length === 0 && missingStep ? (
+        <InputStepButton step={missingStep} />
+      ) : (
+        <HistoryChart
+          name={label}
+          color={icon.color}
+          points={history.map((row) => ({
+            time: parseLocalDate(row.weekStart).getTime(),
+            value: row.score,
+          }))}
+          valueRange={getScoreAxisRange(history)}
+          formatValue={formatNumber}
+          maxGapDays={7}
+        />
+      )}
       <Divider />
       <LinkRow
         icon={BookOpen}

@@ -88,7 +88,7 @@ export function HistoryChart(props: HistoryChartProps): ReactNode {
       <View style={styles.body}>
         <View style={[styles.valueAxis, axisLabels.length === 1 && styles.centered]}>
           {axisLabels.map((label) => (
-            <Text key={label} variant="chartNumber" color="textSecondary">
+            <Text key={label} variant="chartLabel" color="textSecondary">
               {label}
             </Text>
           ))}

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
 import { ActionCheckbox } from '@/components/actions/action-checkbox';
 import { getActionIcon } from '@/components/icons';
 import { joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/column';
+import { Divider } from '@/components/ui/divider';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListCard } from '@/components/ui/list-card';
 import { Row } from '@/components/ui/row';
@@ -52,6 +53,7 @@ interface PlanDayCardProps {
 
 /** The sessions of one day. Today's can be logged. */
 export function PlanDayCard({ weekday, sessions }: PlanDayCardProps): ReactNode {
+  const { isLargeText } = useTheme();
   const isToday = useWeekdayIndex() === weekday;
   if (isToday && sessions.length === 0)
     return (
@@ -74,12 +76,15 @@ export function PlanDayCard({ weekday, sessions }: PlanDayCardProps): ReactNode 
         </Text>
       </Row>
       {sessions.map((session) => (
-        <Row key={session.action.id} gap="sm">
-          <Column fill>
-            <SessionLink session={session} weekday={weekday} />
-          </Column>
-          {isToday && <ActionCheckbox action={session.action} />}
-        </Row>
+        <Fragment key={session.action.id}>
+          {isLargeText && <Divider />}
+          <Row gap="sm">
+            <Column fill>
+              <SessionLink session={session} weekday={weekday} />
+            </Column>
+            {isToday && <ActionCheckbox action={session.action} />}
+          </Row>
+        </Fragment>
       ))}
     </Card>
   );

@@ -45,7 +45,9 @@ export function ScenarioSummaryCard({ result }: { result: ScenarioResult }): Rea
     <Card tint="primary" label={joinLabel(title, message, ...gainTexts)}>
       <Column gap="xs">
         <Text variant="headline">{title}</Text>
-        <Text variant="secondary">{message}</Text>
+        <Text variant="label" color="textSecondary">
+          {message}
+        </Text>
       </Column>
       {result.domainGains.map((gain) => (
         <DomainGainBar key={gain.domain} {...gain} />

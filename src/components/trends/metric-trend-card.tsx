@@ -21,7 +21,11 @@ import {
 } from '@/lib/domain/explanations/metric-text';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
 import { compareHealthMetric } from '@/lib/domain/trends/detect-changes';
-import { getMetricAxisRange, MOVING_AVERAGE_DAYS } from '@/lib/domain/trends/trend-series';
+import {
+  getAxisRange,
+  METRIC_AXIS_STEPS,
+  MOVING_AVERAGE_DAYS,
+} from '@/lib/domain/trends/trend-series';
 import { useAppState, useUser } from '@/lib/state/context';
 import { createStylesHook } from '@/lib/theme/theme';
 import { RADII, SPACING } from '@/lib/theme/tokens';
@@ -60,14 +64,12 @@ export function MetricTrendCard({ metric, values }: MetricTrendCardProps): React
   const today = useAppState((state) => state.today);
   const comparison = compareHealthMetric(metric, healthValues, today);
   const icon = METRIC_ICONS[metric];
+  const subtitle = `${MOVING_AVERAGE_DAYS}-day average, in ${getMetricUnit(metric, 0, profile.units)}`;
+  const axisValues = values.map(({ value }) => value).concat(comparison?.baselineValue ?? []);
 
   return (
     <Card>
-      <CardHeader
-        {...icon}
-        title={METRIC_LABELS[metric]}
-        subtitle={`${MOVING_AVERAGE_DAYS}-day average, in ${getMetricUnit(metric, 0, profile.units)}`}
-      />
+      <CardHeader {...icon} title={METRIC_LABELS[metric]} subtitle={subtitle} />
       {comparison && (
         <Row gap="sm">
           <AverageTile label="8 weeks before" metric={metric} value={comparison.baselineValue} />
@@ -75,7 +77,7 @@ export function MetricTrendCard({ metric, values }: MetricTrendCardProps): React
         </Row>
       )}
       <HistoryChart
-        name={METRIC_LABELS[metric]}
+        name={`${METRIC_LABELS[metric]}, ${subtitle}`}
         color={icon.color}
         points={values.map(({ dayDate, value }) => ({
           time: parseLocalDate(dayDate).getTime(),
@@ -90,7 +92,7 @@ export function MetricTrendCard({ metric, values }: MetricTrendCardProps): React
               }
             : undefined
         }
-        valueRange={getMetricAxisRange(metric, values)}
+        valueRange={getAxisRange(axisValues, METRIC_AXIS_STEPS[metric])}
         maxGapDays={MAX_GAP_DAYS}
       />
       <Divider />

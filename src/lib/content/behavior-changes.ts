@@ -115,7 +115,7 @@ export const BEHAVIOR_CHANGES: Record<BehaviorChangeKey, BehaviorChange> = {
     sourceKey: 'murawski_2018',
   },
   mindfulness: {
-    title: 'Mindfulness on most days',
+    title: 'Mindful time on most days',
     domain: 'mind',
     effects: [{ kind: 'standardized', domain: 'mind', effectSize: 0.3 }],
     existingHabit: { metric: 'mood', minValue: 5, message: 'Your mood is already very good' },

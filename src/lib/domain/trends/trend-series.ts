@@ -7,7 +7,7 @@ import type { DailyHealthValue } from '@/lib/domain/entities';
 export const MOVING_AVERAGE_DAYS = 7;
 
 /** In stored units. */
-const AXIS_STEPS: Record<HealthMetric, number> = {
+export const METRIC_AXIS_STEPS: Record<HealthMetric, number> = {
   steps: 1000,
   walkSpeed: 0.1,
   sleepMin: 60,
@@ -33,14 +33,4 @@ export function getAxisRange(values: readonly number[], step: number): [number, 
     Math.max(0, roundToStep(Math.min(...values)) - step),
     roundToStep(Math.max(...values)) + step,
   ];
-}
-
-export function getMetricAxisRange(
-  metric: HealthMetric,
-  values: readonly DailyHealthValue[],
-): [number, number] {
-  return getAxisRange(
-    values.map(({ value }) => value),
-    AXIS_STEPS[metric],
-  );
 }
