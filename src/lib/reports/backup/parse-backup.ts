@@ -27,7 +27,7 @@ export type BackupResult = { ok: true; backup: Backup } | { ok: false; error: Ba
 const headerSchema = z.object({ format: z.string(), version: z.optional(z.unknown()) });
 
 /** Closes the last table, `tables` and the root object. */
-const FILE_END_PATTERN = /\]\s*\}\s*\}/;
+const FILE_END_PATTERN = /\][\s,]*\}[\s,]*\}/;
 
 export function createBackupFailure(cause: BackupError['cause']): BackupResult {
   return { ok: false, error: { cause } };
