@@ -17,7 +17,7 @@ export function createBrowserFileService(): FileService {
     renderPdf: ({ html, fileName }) =>
       Promise.resolve({ uri: createObjectUrl(html, 'text/html'), fileName, type: 'pdf' }),
     captureView: async (view, fileName) => {
-      const uri = await captureRef(view, { format: 'png', result: 'data-uri' });
+      const uri = await captureRef({ current: view }, { format: 'png', result: 'data-uri' });
       return { uri, fileName, type: 'png' };
     },
     writeTextFile: ({ text, fileName, type }) =>

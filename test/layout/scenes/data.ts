@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
 
 import { clickControls, type Scene } from '@test/layout/scene';
 

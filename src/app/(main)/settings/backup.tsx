@@ -6,11 +6,11 @@ import { SaveBackupButton } from '@/components/backup/save-backup-button';
 import { TransferDiagram } from '@/components/backup/transfer-diagram';
 import { UnencryptedFileNotice } from '@/components/export/unencrypted-file-notice';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { navigateHome } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { Card } from '@/components/ui/card';
 import { TextList } from '@/components/ui/text-list';
 
 const TRANSFER_STEPS = [

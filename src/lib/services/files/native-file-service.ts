@@ -75,7 +75,7 @@ export const nativeFileService: FileService = {
   },
   captureView: async (view, fileName) => {
     // The default result is a temporary file outside the directories that the app deletes.
-    const base64 = await captureRef(view, { format: 'png', result: 'base64' });
+    const base64 = await captureRef({ current: view }, { format: 'png', result: 'base64' });
     return writeOutputFile(fileName, 'png', base64, 'base64');
   },
   writeTextFile: ({ text, fileName, type }) =>
