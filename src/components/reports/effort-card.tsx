@@ -17,22 +17,17 @@ import { WeekRadialChart } from './week-radial-chart';
 interface EffortCardProps {
   period: ReportPeriod;
   effort: Effort;
-  onPress?: () => void;
 }
 
 /** The chart and totals of what the user did in `period`. */
-export function EffortCard({ period, effort, onPress }: EffortCardProps): ReactNode {
+export function EffortCard({ period, effort }: EffortCardProps): ReactNode {
   const styles = useStyles();
   const today = useAppState((state) => state.today);
   const { headline, detail } = describeEffort(effort, isDateInRange(today, period));
   const Chart = period.kind === 'week' ? WeekRadialChart : MonthCalendar;
 
   return (
-    <Card
-      label={joinLabel(headline, detail, describeEffortDays(effort.days))}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card label={joinLabel(headline, detail, describeEffortDays(effort.days))} style={styles.card}>
       <Chart days={effort.days} today={today} />
       <Column gap="sm" style={styles.text}>
         <Column gap="none">

@@ -22,7 +22,9 @@ function DomainEffortCard({ effort }: { effort: DomainEffort }): ReactNode {
   return (
     <Card label={joinLabel(title, header.subtitle, actionTitles)}>
       <CardHeader {...header} title={title} />
-      <Text variant="secondary">{actionTitles}</Text>
+      <Text variant="label" color="textSecondary">
+        {actionTitles}
+      </Text>
     </Card>
   );
 }

@@ -88,5 +88,10 @@ const useStyles = createStylesHook(({ isLargeText }) => ({
   },
   // The chip wraps under the content, except in a full-width tile.
   content: { flexGrow: 1, flexBasis: isLargeText ? '100%' : '55%', minWidth: 110 },
-  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: isLargeText ? SPACING.lg : 6,
+  },
 }));

@@ -17,10 +17,6 @@ import { summarizeEffort } from '@/lib/domain/reports/effort';
 import { formatPeriod, getReportPeriod } from '@/lib/domain/reports/report-period';
 import { useUser } from '@/lib/state/context';
 
-function navigateToWeeklySummary(): void {
-  router.navigate('/report/week');
-}
-
 export default function ReportsScreen(): ReactNode {
   const { records, weekStart } = useUser();
   const week = getReportPeriod('week', weekStart);
@@ -30,17 +26,13 @@ export default function ReportsScreen(): ReactNode {
       <TwoPanes
         start={
           <>
-            <EffortCard
-              period={week}
-              effort={summarizeEffort(records, week)}
-              onPress={navigateToWeeklySummary}
-            />
+            <EffortCard period={week} effort={summarizeEffort(records, week)} />
             <Section title="Look back">
               <ListCard
                 icon={CalendarRange}
                 title="Weekly summary"
                 subtitle="What you did and what’s next"
-                onPress={navigateToWeeklySummary}
+                onPress={() => router.navigate('/report/week')}
               />
               <FeatureCard
                 feature="monthlyReport"
