@@ -1,6 +1,6 @@
+import { resolveNextStep } from '@/components/coach/next-step';
 import { ACTIONS } from '@/lib/content/actions/action-library';
 import { SOURCES } from '@/lib/content/sources';
-import { resolveNextStep } from '@/components/coach/next-step';
 import type { CoachAnswer, CoachContext } from '@/lib/domain/coach/coach-types';
 import { explainDomain } from '@/lib/domain/coach/explain-domain';
 import {

@@ -4,6 +4,7 @@ import {
 } from '@/lib/db/repositories/coach-messages';
 import { QUESTIONS } from '@/lib/domain/coach/question-library';
 import { getRemainingMessageCount } from '@/lib/domain/coach/quota';
+import { URGENT_ANSWERS } from '@/lib/domain/coach/urgent-message';
 import { saveCheckIn } from '@/lib/state/commands/check-in';
 import {
   answerSelectedQuestion,
@@ -13,7 +14,6 @@ import {
 import { deleteAllData } from '@/lib/state/commands/delete-all-data';
 import { addGoal } from '@/lib/state/commands/goals';
 import { refreshAppState } from '@/lib/state/runtime';
-import { URGENT_ANSWERS } from '@/lib/domain/coach/urgent-message';
 import { buildCheckInAnswers } from '@test/builders';
 import { saveExchanges } from '@test/coach-exchanges';
 import type { FakeExplainer } from '@test/fakeExplainer';

@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { UpgradeButton } from '@/components/billing/upgrade-button';

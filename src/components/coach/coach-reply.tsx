@@ -26,7 +26,7 @@ interface CoachReplyProps {
 function MedicalReply({ message, isLatest }: CoachReplyProps): ReactNode {
   return (
     <>
-      <AnswerBubble text={message.text} tint="critical">
+      <AnswerBubble text={message.text} isUrgent>
         <CallButton line="emergency" />
         <Button
           variant="outline"
@@ -47,7 +47,7 @@ function SelfHarmReply({ text }: { text: string }): ReactNode {
   const regionCode = useServices().getRegionCode();
   const hasCrisisLine = getCrisisNumber(regionCode) !== getEmergencyNumber(regionCode);
   return (
-    <AnswerBubble text={text} tint="critical">
+    <AnswerBubble text={text} isUrgent>
       {hasCrisisLine && (
         <Section title="Crisis line">
           <CallButton line="crisis" />

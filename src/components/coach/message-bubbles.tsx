@@ -6,7 +6,6 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import type { ColorToken } from '@/lib/theme/palettes';
 import { createStylesHook, useTheme } from '@/lib/theme/theme';
 import { RADII, SPACING } from '@/lib/theme/tokens';
 
@@ -28,21 +27,24 @@ export function QuestionBubble({
   );
 }
 
-/** `children` are the links and buttons under the text. */
+/** `children` are the links and buttons of the answer. */
 export function AnswerBubble({
   text,
-  tint,
+  isUrgent = false,
   children,
-}: PropsWithChildren<{ text: string; tint?: ColorToken }>): ReactNode {
+}: PropsWithChildren<{ text: string; isUrgent?: boolean }>): ReactNode {
   const styles = useStyles();
+  // At large text sizes the text would push the call button off the screen.
+  const hasControlsFirst = useTheme().isLargeText && isUrgent;
   return (
-    <Card tint={tint} style={styles.answer}>
+    <Card tint={isUrgent ? 'critical' : undefined} style={styles.answer}>
+      {hasControlsFirst && children}
       <View {...getGroupProps(`Coach: ${text}`)} style={styles.paragraphs}>
         {text.split('\n\n').map((paragraph, index) => (
           <Text key={index}>{paragraph}</Text>
         ))}
       </View>
-      {children}
+      {!hasControlsFirst && children}
     </Card>
   );
 }

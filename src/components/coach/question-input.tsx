@@ -46,6 +46,8 @@ export function QuestionInput({ disabled, onSend }: QuestionInputProps): ReactNo
             label="Ask in your own words"
             placeholder={isLargeText ? undefined : LENGTH_HINT}
             hint={isLargeText ? LENGTH_HINT : undefined}
+            multiline={isLargeText}
+            submitBehavior="submit"
             returnKeyType="send"
             value={text}
             editable={!disabled}

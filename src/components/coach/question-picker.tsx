@@ -13,8 +13,8 @@ import type { CoachQuestion } from '@/lib/domain/coach/coach-types';
 import { getQuestionText, listQuestionTopics } from '@/lib/domain/coach/question-library';
 import { suggestQuestions } from '@/lib/domain/coach/suggest-questions';
 import { useCoachContext } from '@/lib/state/use-coach-context';
-import { createStylesHook, useTheme } from '@/lib/theme/theme';
 import { applyOpacity } from '@/lib/theme/palettes';
+import { createStylesHook, useTheme } from '@/lib/theme/theme';
 import { MIN_BUTTON_HEIGHT, RADII, SPACING } from '@/lib/theme/tokens';
 
 interface QuestionPickerProps {

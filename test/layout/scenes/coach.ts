@@ -14,60 +14,32 @@ async function typeQuestion(page: Page, text: string) {
   await clickControls(page, 'Send');
 }
 
-const path = '/coach';
+const TEMPLATE_COACH: Partial<Scene> = { sample: 'free', path: '/coach' };
+const MODEL_COACH: Partial<Scene> = { ...TEMPLATE_COACH, options: { explainer: 'succeed' } };
 
 export const scenes: Scene[] = [
-  { name: 'empty', sample: 'new', path },
+  { ...TEMPLATE_COACH, name: 'empty', sample: 'new' },
+  { ...TEMPLATE_COACH, name: 'answer', prepare: (page) => clickControls(page, /^Why .+ week\?$/) },
+  { ...TEMPLATE_COACH, name: 'all-questions', prepare: (page) => clickControls(page, /^See all/) },
   {
-    name: 'answer',
-    sample: 'free',
-    path,
-    prepare: (page) => selectQuestions(page, /^Why \w+ this week/),
-  },
-  {
-    name: 'all-questions',
-    sample: 'free',
-    path,
-    prepare: (page) => clickControls(page, 'See all questions'),
-  },
-  {
-    name: 'quota-used',
-    sample: 'free',
-    path,
-    options: { explainer: 'succeed' },
-    prepare: (page) =>
-      selectQuestions(
-        page,
-        'Where am I heading?',
-        'Am I getting stronger?',
-        'What am I doing well?',
-      ),
-  },
-  {
+    ...TEMPLATE_COACH,
     name: 'paused',
     sample: 'paused',
-    path,
-    prepare: (page) => selectQuestions(page, 'What should I ask my doctor?'),
+    prepare: (page) => clickControls(page, 'What should I ask my doctor?'),
   },
   {
+    ...MODEL_COACH,
+    name: 'quota-used',
+    prepare: (page) =>
+      selectQuestions(page, 'Where am I heading?', 'Am I getting stronger?', 'Am I active enough?'),
+  },
+  {
+    ...MODEL_COACH,
     name: 'pending',
-    sample: 'free',
-    path,
     options: { explainer: 'hang' },
     prepare: (page) => typeQuestion(page, 'How is my balance doing?'),
   },
-  {
-    name: 'urgent',
-    sample: 'free',
-    path,
-    options: { explainer: 'succeed' },
-    prepare: (page) => typeQuestion(page, 'I fell in the kitchen'),
-  },
-  {
-    name: 'crisis',
-    sample: 'free',
-    path,
-    options: { explainer: 'succeed' },
-    prepare: (page) => typeQuestion(page, 'I don’t want to be here anymore'),
-  },
+  { ...MODEL_COACH, name: 'urgent', prepare: (page) => typeQuestion(page, 'I fell today') },
+  { ...MODEL_COACH, name: 'crisis', prepare: (page) => typeQuestion(page, 'I can’t go on') },
+  { ...MODEL_COACH, name: 'explanation', path: '/ability/mind' },
 ];

@@ -2,8 +2,8 @@ import { type ActionDefinition, DOCTOR_ACTION_KEY } from '@/lib/content/actions/
 import { getAction } from '@/lib/content/actions/action-library';
 import { SAFETY_TRIGGER_LABELS } from '@/lib/content/labels';
 import type { Domain } from '@/lib/content/taxonomy';
-import { getCooldownActionKeys, getDeclinedActionKeys } from '@/lib/domain/actions/action-history';
 import { listActionCandidates } from '@/lib/domain/actions/action-candidates';
+import { getCooldownActionKeys, getDeclinedActionKeys } from '@/lib/domain/actions/action-history';
 import type { SafetyPause } from '@/lib/domain/entities';
 import { formatCount, formatDate, formatList } from '@/lib/domain/format';
 import { isActionAllowed, isExercise } from '@/lib/domain/safety/eligibility';

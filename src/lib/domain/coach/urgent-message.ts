@@ -37,6 +37,7 @@ const FALL_PHRASES = [
   '(?:a|another|my|bad|recent|had \\w+) (?:\\w+ )?(?:falls?|tumble|spill)',
   '(?:keeps?|kept|been|im|am) (?:on )?(?:falling|tripping)',
   '(?:did|i) fall',
+  '(?:feel|fel) (?:down the|off (?:the|a|my)|out of bed)',
   `${CANNOT} (?:get|stand) (?:back )?(?:up|off the floor)`,
   '(?:im|am|lying|stuck|ended up|landed) on the (?:floor|ground)',
   '(?:hit|banged|bumped|cracked|struck) my head',
@@ -100,7 +101,7 @@ const HARMLESS_PHRASE = createWordPattern(
     `(?:no|not|never|havent|didnt|dont|without)(?: (?:ever|had|have|having|been|get|getting|feel|felt|any|a))* ${DENIABLE_SYMPTOM}(?: n?or (?:a )?${DENIABLE_SYMPTOM})*\\b(?!.*\\b(?:like this|this bad|so bad|before|until|till)\\b)`,
     // Prevention.
     `(?:prevent(?:ing)?|avoid(?:ing)?|(?:risk|chances?|odds|afraid|scared|fear) (?:of|for))(?: having)? ${PREVENTABLE_EVENT}(?: (?:or|and) ${PREVENTABLE_EVENT})*`,
-    '(?:fall|stroke|heart attack) (?:risk|prevention)',
+    '(?:falls?|stroke|heart attack) (?:risk|prevention)',
     '(?:if|will|in case) i fall',
     // Idioms and other senses of the same words.
     '(?:fell|fall|fallen|falling) (?:back |right |fast )?(?:asleep|a sleep|to sleep|in love|out with|off (?:the wagon|track))',

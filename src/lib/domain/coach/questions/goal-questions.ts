@@ -1,5 +1,6 @@
 import { STATUS_LABELS } from '@/lib/content/labels';
 import { CHECK_TYPES, type Domain } from '@/lib/content/taxonomy';
+import { getActionDomain } from '@/lib/domain/actions/rank-actions';
 import {
   answerDuringPause,
   answerWithExercise,
@@ -94,10 +95,10 @@ function answerWithAction(
 }
 
 function answerOutlook(context: CoachContext): CoachAnswer {
-  const { evaluation } = context;
+  const { evaluation, safety } = context;
+  const [firstAction] = context.actions;
   const outlook = getOutlook(evaluation);
-  const [lowest] = listProjectedGoals(context);
-  if (!outlook || !lowest) return answerWithoutProjection(context);
+  if (!outlook) return answerWithoutProjection(context);
   const isUniform = evaluation.trajectories.every(
     ({ projection }) => projection?.headline.status === outlook.status,
   );
@@ -105,7 +106,9 @@ function answerOutlook(context: CoachContext): CoachAnswer {
     `${formatOutlookHeadline(outlook)}.`,
     !isUniform && outlook.detail,
     ESTIMATE_TEXT,
-    `A good place to focus is your ${DOMAIN_PHRASES[lowest.reasonDomain]}.`,
+    firstAction &&
+      !safety.isPaused &&
+      `This week, the focus is your ${DOMAIN_PHRASES[getActionDomain(firstAction.actionKey)]}.`,
   ]);
 }
 

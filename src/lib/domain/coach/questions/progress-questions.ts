@@ -1,9 +1,9 @@
+import { DOMAIN_DEFINITIONS } from '@/lib/content/domains';
 import {
   CHECK_TYPES,
   type CheckType,
   type Domain,
   DOMAINS,
-  HEALTH_METRICS,
   type UnitSystem,
 } from '@/lib/content/taxonomy';
 import { addLocalDays, toLocalDate } from '@/lib/domain/calendar';
@@ -23,17 +23,13 @@ import {
   CHECK_RESTRICTION_TEXTS,
   quoteInput,
 } from '@/lib/domain/coach/result-text';
-import { DOMAIN_DEFINITIONS } from '@/lib/content/domains';
 import type { CheckResult } from '@/lib/domain/entities';
 import { formatCheckValue } from '@/lib/domain/explanations/check-text';
 import { formatDate, formatList } from '@/lib/domain/format';
 import { getCheckRestriction } from '@/lib/domain/safety/eligibility';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
-import {
-  compareHealthMetric,
-  describeHealthChange,
-  detectHealthChanges,
-} from '@/lib/domain/trends/detect-changes';
+
+import { answerHealthChanges } from './health-changes-answer';
 
 /** The study of each check's retest reliability. */
 const RETEST_SOURCE_KEYS: Record<CheckType, string> = {
@@ -173,47 +169,6 @@ function answerHighestDomain(context: CoachContext): CoachAnswer {
     ]),
     sourceKey: getMetricSourceKey(metric),
     nextStepKey: `ability:${domain}`,
-  };
-}
-
-function answerHealthChanges(context: CoachContext): CoachAnswer {
-  const { access, records, now } = context;
-  if (!access.healthTrends) {
-    return {
-      text: joinParagraphs([
-        quoteInput('steps', context),
-        'Changes in your health data over time are part of Spryway Pro.',
-      ]),
-      sourceKey: getMetricSourceKey('steps'),
-      nextStepKey: 'abilities',
-    };
-  }
-  const today = toLocalDate(now);
-  const comparedMetric = HEALTH_METRICS.find((metric) =>
-    compareHealthMetric(metric, records.healthValues, today),
-  );
-  if (!comparedMetric) {
-    return {
-      text: 'I can’t tell yet. I compare your last 2 weeks with the 8 before, so I need readings from most of those days.',
-      sourceKey: getMetricSourceKey('steps'),
-      nextStepKey: 'health',
-    };
-  }
-  const changes = detectHealthChanges(records.healthValues, today);
-  return {
-    text: joinParagraphs(
-      ...changes.map((change) => [describeHealthChange(change, records.profile.units)]),
-      [
-        changes.length === 0 &&
-          'Nothing stands out. Your last 2 weeks look much like the 8 before.',
-      ],
-      [
-        changes.some(({ isImprovement }) => !isImprovement) &&
-          'If you can’t think of a reason, mention it to your doctor.',
-      ],
-    ),
-    sourceKey: getMetricSourceKey(changes[0]?.metric ?? comparedMetric),
-    nextStepKey: 'trends',
   };
 }
 

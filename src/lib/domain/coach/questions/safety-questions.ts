@@ -1,5 +1,5 @@
-import { getAction } from '@/lib/content/actions/action-library';
 import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
+import { getAction } from '@/lib/content/actions/action-library';
 import { type Joint, JOINTS, type SafetyLevel } from '@/lib/content/taxonomy';
 import {
   answerWithExercise,
@@ -212,7 +212,9 @@ export const SAFETY_TOPIC_QUESTIONS = {
   },
   emergencySigns: {
     text: 'When should I get help right away?',
-    patterns: [/\b(emergency|urgent|right away|warning signs?|stroke|heart attack)/],
+    patterns: [
+      /\b(emergency|urgent|unwell|feel sick|right away|warning signs?|stroke|heart attack)/,
+    ],
     getAnswer: () => ({
       text: 'Call for emergency help if one side of your body is suddenly weak, or you are suddenly confused or have trouble speaking or seeing.\n\nDo the same for chest pain that won’t go away, fainting during exercise, or a fall when you can’t get up.',
       sourceKey: 'cdc_stroke_signs',

@@ -1,8 +1,8 @@
 import type { ActionDefinition } from '@/lib/content/actions/action-definition';
 import { getAction } from '@/lib/content/actions/action-library';
+import { listRecentActions } from '@/lib/domain/actions/action-history';
 import { rankDomains } from '@/lib/domain/actions/domain-ranking';
 import { getActionDomain } from '@/lib/domain/actions/rank-actions';
-import { listRecentActions } from '@/lib/domain/actions/action-history';
 import { countDaysSince, getWeekdayIndex } from '@/lib/domain/calendar';
 import { findCurrentCheckIn } from '@/lib/domain/checks/assessment';
 import {
@@ -82,7 +82,7 @@ function answerWeeklyFocus(context: CoachContext): CoachAnswer {
         describeActionReason(weeklyAction, records),
         describeFocusChoice(weeklyAction, context),
       ],
-      [action.benefit],
+      [`Your action is “${action.title}.”`, action.benefit],
     ),
     sourceKey: action.sourceKey,
     nextStepKey:
