@@ -34,7 +34,7 @@ CREATE TABLE `check_results` (
 );
 --> statement-breakpoint
 CREATE INDEX `check_results_taken_at` ON `check_results` (`taken_at`);--> statement-breakpoint
-CREATE INDEX `check_results_type_taken_at` ON `check_results` (`type`,`taken_at`);--> statement-breakpoint
+CREATE INDEX `check_results_type` ON `check_results` (`type`);--> statement-breakpoint
 CREATE TABLE `coach_messages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`role` text NOT NULL,
@@ -115,7 +115,7 @@ CREATE TABLE `settings` (
 	`reminder_offer_answered` integer NOT NULL,
 	`plan_weekdays` text NOT NULL,
 	`trial_scenario_keys` text,
-	`trial_doctor_summary_html` text,
+	`trial_doctor_summary` text,
 	CONSTRAINT "id_range" CHECK("settings"."id" BETWEEN 1 AND 1),
 	CONSTRAINT "palette_key_enum" CHECK("settings"."palette_key" IN ('sunrise', 'ocean', 'forest', 'daylight')),
 	CONSTRAINT "health_connection_enum" CHECK("settings"."health_connection" IN ('disconnected', 'connected', 'denied'))

@@ -1,5 +1,6 @@
 import { coachMessages } from '@/lib/db/schema';
 import { getWeekStart } from '@/lib/domain/calendar';
+import { buildDoctorSummary } from '@/lib/reports/doctor/doctor-summary';
 import { declineAction, logActionToday } from '@/lib/state/commands/actions';
 import { saveCheckResult } from '@/lib/state/commands/checks';
 import { addGoal, removeGoal } from '@/lib/state/commands/goals';
@@ -39,6 +40,17 @@ export async function createCompleteUser({ isPro }: Pick<UserOptions, 'isPro'> =
   clearSafetyPause(runtime, 'spokeToDoctor');
   declineAction(runtime, getActionKeys(runtime)[0], 'noTime');
   logActionToday(runtime, getActionKeys(runtime)[0], true);
+
+  const user = getUser(runtime);
+  const summary = buildDoctorSummary({
+    user,
+    checkHistory: user.records.checkResults,
+    today: '2027-01-14',
+    canSeeAllDecades: false,
+    name: 'Ann',
+    question: 'Can I swim?',
+  });
+  saveSettings(runtime, { trialDoctorSummary: { ...summary, createdAt: NOW.getTime() } });
 
   const message = { createdAt: NOW.getTime(), weekStart: getWeekStart(NOW) };
   runtime.database

@@ -1,9 +1,11 @@
-import type { DoctorSummary } from '@/lib/reports/doctor/doctor-summary';
+import type { DoctorSummary } from '@/lib/domain/reports/doctor-summary-model';
 import { FILE_TIMEOUT_MS } from '@/lib/services/files/file-service';
 import { TimeoutError } from '@/lib/services/timeout';
 import { createDoctorPdf } from '@/lib/state/commands/reports';
+import { clearSafetyPause, saveSafetyAnswers } from '@/lib/state/commands/safety';
 import { createRuntime, type Runtime } from '@/lib/state/runtime';
-import { createUser } from '@test/test-runtime';
+import { buildCheckInAnswers } from '@test/builders';
+import { advanceDays, createUser } from '@test/test-runtime';
 
 const SUMMARY: DoctorSummary = {
   title: 'Health summary',
@@ -12,20 +14,20 @@ const SUMMARY: DoctorSummary = {
   citations: [],
   disclaimer: 'General wellness',
 };
-const UNUSED_TRIAL = { isUsed: false, savedHtml: null };
+const UNUSED_TRIAL = { isUsed: false, savedSummary: null };
 
 function getTrialState({ store }: Runtime) {
   const { entitlement, settings } = store.getState();
-  return { isUsed: entitlement.doctorPdfTrialUsed, savedHtml: settings.trialDoctorSummaryHtml };
+  return { isUsed: entitlement.doctorPdfTrialUsed, savedSummary: settings.trialDoctorSummary };
 }
 
 describe('createDoctorPdf', () => {
-  it('keeps the used free try and its HTML across a restart', async () => {
+  it('keeps the used free try and its summary across a restart', async () => {
     const runtime = await createUser();
     await createDoctorPdf(runtime, SUMMARY);
     expect(getTrialState(createRuntime(runtime.services))).toEqual({
       isUsed: true,
-      savedHtml: expect.stringContaining('<h1>Health summary</h1>'),
+      savedSummary: expect.objectContaining(SUMMARY),
     });
   });
 
@@ -67,5 +69,23 @@ describe('createDoctorPdf', () => {
     runtime.services.getRegionCode.mockReturnValue(regionCode);
     const { uri } = await createDoctorPdf(runtime, SUMMARY);
     expect(runtime.services.files.generatedFiles.get(uri)?.pageSize).toBe(expected);
+  });
+});
+
+describe('marking a safety event as a mistake', () => {
+  it('deletes a free summary that lists the event, and returns the free try', async () => {
+    const runtime = await createUser({ checkIn: { fall: true } });
+    await createDoctorPdf(runtime, SUMMARY);
+    clearSafetyPause(runtime, 'mistake');
+    expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
+  });
+
+  it('keeps a free summary from before the event', async () => {
+    const runtime = await createUser();
+    await createDoctorPdf(runtime, SUMMARY);
+    advanceDays(runtime, 1);
+    saveSafetyAnswers(runtime, buildCheckInAnswers({ fall: true }));
+    clearSafetyPause(runtime, 'mistake');
+    expect(getTrialState(runtime)).toMatchObject({ isUsed: true, savedSummary: SUMMARY });
   });
 });

@@ -17,7 +17,7 @@ function getFreeOffer({ isPro, access, settings, user }: AppState): string | nul
   if (isPro) return null;
   if (access.doctorPdf) return 'Your first PDF is free';
   if (user?.safety.isPaused) return 'See what to tell your doctor';
-  return settings.trialDoctorSummaryHtml === null ? null : 'Share your saved PDF again';
+  return settings.trialDoctorSummary === null ? null : 'Share your saved PDF again';
 }
 
 /** Links to the doctor screen. It is marked as paid only when nothing there is free. */

@@ -15,12 +15,12 @@ import { ListCard } from '@/components/ui/list-card';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import type { DoctorSummary } from '@/lib/reports/doctor/doctor-summary';
 import type {
+  DoctorSummary,
   SummaryBlock,
   SummarySectionKey,
   SummaryTable,
-} from '@/lib/reports/doctor/summary-section';
+} from '@/lib/domain/reports/doctor-summary-model';
 
 const SECTION_ICONS: Record<SummarySectionKey, ColoredIcon> = {
   safety: { icon: ShieldAlert, color: 'critical' },

@@ -16,24 +16,24 @@ import type { FileSharing } from './use-file-sharing';
 export function DoctorTrialUsedScreen({ sharing }: { sharing: FileSharing }): ReactNode {
   const runtime = useRuntime();
   const { isPaused } = useUser().safety;
-  const savedHtml = useAppState((state) => state.settings.trialDoctorSummaryHtml);
+  const savedSummary = useAppState((state) => state.settings.trialDoctorSummary);
 
   return (
     <Screen
       footer={
         <>
-          {savedHtml !== null && (
+          {savedSummary !== null && (
             <ShareButton
               label="Share it again"
               sharing={sharing}
-              createFile={() => renderDoctorPdf(runtime, savedHtml)}
+              createFile={() => renderDoctorPdf(runtime, savedSummary)}
             />
           )}
           <UpgradeButton feature="doctorPdf" label="Make a new summary" />
         </>
       }
     >
-      {savedHtml === null ? (
+      {savedSummary === null ? (
         <EmptyState
           icon={Lock}
           title="Doctor summary"

@@ -34,6 +34,7 @@ import {
   type ReminderSchedule,
   SCORE_KINDS,
 } from '@/lib/domain/entities';
+import type { SavedDoctorSummary } from '@/lib/domain/reports/doctor-summary-model';
 
 import { checkEnum, checkRange } from './constraints';
 
@@ -77,7 +78,7 @@ export const settings = sqliteTable(
     reminderOfferAnswered: integer('reminder_offer_answered', { mode: 'boolean' }).notNull(),
     planWeekdays: text('plan_weekdays', { mode: 'json' }).$type<WeekdayIndex[]>().notNull(),
     trialScenarioKeys: text('trial_scenario_keys', { mode: 'json' }).$type<string[]>(),
-    trialDoctorSummaryHtml: text('trial_doctor_summary_html'),
+    trialDoctorSummary: text('trial_doctor_summary', { mode: 'json' }).$type<SavedDoctorSummary>(),
   },
   (table) => [
     checkRange(table.id, 1, 1),
@@ -123,7 +124,7 @@ export const checkResults = sqliteTable(
     checkRange(table.valueRight, 0, 60),
     checkRange(table.stagesPassed, 0, 4),
     index('check_results_taken_at').on(table.takenAt),
-    index('check_results_type_taken_at').on(table.type, table.takenAt),
+    index('check_results_type').on(table.type),
   ],
 );
 

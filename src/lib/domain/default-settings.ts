@@ -15,5 +15,5 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderOfferAnswered: false,
   planWeekdays: [0, 1, 2, 3, 4, 5, 6],
   trialScenarioKeys: null,
-  trialDoctorSummaryHtml: null,
+  trialDoctorSummary: null,
 };

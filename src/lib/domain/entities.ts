@@ -13,6 +13,7 @@ import type {
 } from '@/lib/content/taxonomy';
 
 import type { LocalDate, Timestamp, WeekdayIndex } from './calendar';
+import type { SavedDoctorSummary } from './reports/doctor-summary-model';
 
 export interface UserProfile {
   id: string;
@@ -167,8 +168,8 @@ export interface Settings {
   planWeekdays: WeekdayIndex[];
   /** The behavior changes of the free scenario, kept so that its result can be opened again. */
   trialScenarioKeys: string[] | null;
-  /** The HTML of the free doctor summary, kept so that it can be shared again. */
-  trialDoctorSummaryHtml: string | null;
+  /** The free doctor summary, kept so that it can be shared again. */
+  trialDoctorSummary: SavedDoctorSummary | null;
 }
 
 export const PLAN_IDS = ['monthly', 'yearly'] as const;

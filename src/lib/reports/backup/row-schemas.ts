@@ -33,6 +33,8 @@ import {
 import { MAX_CUSTOM_DOMAIN_COUNT } from '@/lib/domain/goals/goal-rules';
 import { isValidNumber } from '@/lib/domain/number-input';
 
+import { savedDoctorSummarySchema } from './doctor-summary-schema';
+
 const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
 export function hasNoDuplicates(values: readonly unknown[]): boolean {
@@ -105,7 +107,7 @@ export const settingsSchema = z.object({
   reminderOfferAnswered: z.boolean(),
   planWeekdays: createSubsetSchema(WEEKDAY_INDEXES).check(z.minLength(1)),
   trialScenarioKeys: z.nullable(z.array(z.string())),
-  trialDoctorSummaryHtml: z.nullable(z.string()),
+  trialDoctorSummary: z.nullable(savedDoctorSummarySchema),
 });
 
 export const goalSchema = z

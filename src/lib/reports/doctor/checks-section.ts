@@ -4,6 +4,7 @@ import type { CheckResult } from '@/lib/domain/entities';
 import { formatCheckValue } from '@/lib/domain/explanations/check-text';
 import { formatComparisonGroup, formatMetricRange } from '@/lib/domain/explanations/metric-text';
 import { formatDate } from '@/lib/domain/format';
+import type { SummaryCell, SummarySection } from '@/lib/domain/reports/doctor-summary-model';
 import type { CheckComparison } from '@/lib/domain/reports/period-report';
 import { getCheckValue } from '@/lib/domain/scoring/input-scores';
 import { TANDEM_STAGE_COUNT } from '@/lib/domain/scoring/score-measurement';
@@ -14,8 +15,6 @@ import {
   getRangePosition,
   getTypicalRanges,
 } from '@/lib/domain/scoring/typical-range';
-
-import type { SummaryCell, SummarySection } from './summary-section';
 
 /** Grip strength is in kg, as in its source, whatever the user's unit system. */
 const CLINICAL_UNITS: UnitSystem = 'metric';

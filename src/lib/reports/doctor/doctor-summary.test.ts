@@ -1,3 +1,4 @@
+import type { DoctorSummary, SummarySectionKey } from '@/lib/domain/reports/doctor-summary-model';
 import type { UserRecords } from '@/lib/domain/user-records';
 import { getUserStatus } from '@/lib/domain/user-status';
 import {
@@ -12,9 +13,8 @@ import {
   NOW,
 } from '@test/builders';
 
-import { buildDoctorSummary, type DoctorSummary, getFieldError } from './doctor-summary';
+import { buildDoctorSummary, getFieldError } from './doctor-summary';
 import { renderSummaryHtml } from './summary-html';
-import type { SummarySectionKey } from './summary-section';
 
 function buildSummary(
   overrides: Partial<UserRecords> = {},

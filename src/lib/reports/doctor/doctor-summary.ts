@@ -3,6 +3,7 @@ import { getSource } from '@/lib/content/sources';
 import type { LocalDate } from '@/lib/domain/calendar';
 import type { CheckResult } from '@/lib/domain/entities';
 import { formatDate } from '@/lib/domain/format';
+import type { DoctorSummary } from '@/lib/domain/reports/doctor-summary-model';
 import { listCheckComparisons } from '@/lib/domain/reports/period-report';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
 import type { UserStatus } from '@/lib/domain/user-status';
@@ -11,7 +12,6 @@ import { buildChecksSection } from './checks-section';
 import { buildGoalsSection } from './goals-section';
 import { buildHabitsSection } from './habits-section';
 import { buildSafetySection } from './safety-section';
-import type { SummarySection } from './summary-section';
 
 /** The optional text that the user adds. A blank field is omitted from the summary. */
 export interface SummaryFields {
@@ -21,16 +21,6 @@ export interface SummaryFields {
 
 /** In code points. */
 export const MAX_FIELD_LENGTHS: Record<keyof SummaryFields, number> = { name: 60, question: 240 };
-
-export interface DoctorSummary {
-  title: string;
-  /** The user's age and sex, the date, and the start of the records. */
-  subtitle: string;
-  sections: SummarySection[];
-  /** The citation of each reference range in `sections`. */
-  citations: string[];
-  disclaimer: string;
-}
 
 interface DoctorSummaryInput extends SummaryFields {
   user: UserStatus;

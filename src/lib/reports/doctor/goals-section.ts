@@ -2,10 +2,9 @@ import { DOMAIN_LABELS, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/label
 import { DOMAINS, type UnitSystem } from '@/lib/content/taxonomy';
 import { ESTIMATE_NOTICE } from '@/lib/domain/explanations/trajectory-text';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
+import type { SummaryBlock, SummarySection } from '@/lib/domain/reports/doctor-summary-model';
 import type { DomainScores, Evaluation, GoalTrajectory } from '@/lib/domain/scoring/evaluation';
 import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
-
-import type { SummaryBlock, SummarySection } from './summary-section';
 
 /** Formats the status at the headline age, and at a later target age that the tier may see. */
 function formatOutlook(

@@ -2,9 +2,8 @@ import { METRIC_LABELS } from '@/lib/content/labels';
 import { CHECK_IN_METRICS, HEALTH_METRICS, type NormMetric } from '@/lib/content/taxonomy';
 import { formatMetricValue } from '@/lib/domain/explanations/metric-text';
 import { formatNumber } from '@/lib/domain/format';
+import type { SummaryBlock, SummarySection } from '@/lib/domain/reports/doctor-summary-model';
 import type { InputScores } from '@/lib/domain/scoring/evaluation';
-
-import type { SummaryBlock, SummarySection } from './summary-section';
 
 const METRIC_GROUPS: { caption: string; metrics: readonly NormMetric[] }[] = [
   {

@@ -3,10 +3,9 @@ import type { SafetyTrigger } from '@/lib/content/taxonomy';
 import { addLocalDays, type LocalDate } from '@/lib/domain/calendar';
 import type { SafetyPause, Settings } from '@/lib/domain/entities';
 import { formatCount, formatDate } from '@/lib/domain/format';
+import type { SummaryBlock, SummarySection } from '@/lib/domain/reports/doctor-summary-model';
 import { isAwaitingDoctor } from '@/lib/domain/safety/safety-status';
 import type { UserStatus } from '@/lib/domain/user-status';
-
-import type { SummaryBlock, SummarySection } from './summary-section';
 
 /** An older event is only counted, unless it is uncleared or still awaits a doctor. */
 const LISTED_EVENT_DAYS = 365;

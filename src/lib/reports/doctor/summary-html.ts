@@ -1,13 +1,14 @@
 import escapeHtml from 'escape-html';
 
-import type { DoctorSummary } from './doctor-summary';
 import type {
+  DoctorSummary,
   SummaryBlock,
   SummaryCell,
   SummaryFigure,
   SummarySection,
   SummaryTable,
-} from './summary-section';
+} from '@/lib/domain/reports/doctor-summary-model';
+
 import { LOGO_SVG, SUMMARY_CSS } from './summary-styles';
 
 function renderCell({ text, detail, isHighlighted }: SummaryCell): string {

@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 
 import { updateSettings } from '@/lib/db/repositories/settings';
-import type { DoctorSummary } from '@/lib/reports/doctor/doctor-summary';
+import type { DoctorSummary } from '@/lib/domain/reports/doctor-summary-model';
 import { getPageSize } from '@/lib/reports/doctor/page-size';
 import { renderSummaryHtml } from '@/lib/reports/doctor/summary-html';
 import { FILE_TIMEOUT_MS, type GeneratedFile } from '@/lib/services/files/file-service';
@@ -11,14 +11,17 @@ import { runCommand, type Runtime } from '@/lib/state/runtime';
 const DOCTOR_PDF_FILE_NAME = 'spryway-health-summary.pdf';
 const FAMILY_CARD_FILE_NAME = 'spryway-update.png';
 
-/** Renders `html` at the page size of the device's region. It does not use the free try. */
-export function renderDoctorPdf({ services }: Runtime, html: string): Promise<GeneratedFile> {
+/** Renders `summary` at the page size of the device's region. It does not use the free try. */
+export function renderDoctorPdf(
+  { services }: Runtime,
+  summary: DoctorSummary,
+): Promise<GeneratedFile> {
   const pageSize = getPageSize(services.getRegionCode());
-  const request = { html, pageSize, fileName: DOCTOR_PDF_FILE_NAME };
+  const request = { html: renderSummaryHtml(summary), pageSize, fileName: DOCTOR_PDF_FILE_NAME };
   return applyTimeout(services.files.renderPdf(request), FILE_TIMEOUT_MS);
 }
 
-/** Renders `summary`. Only then does it use the free try and store the HTML to be shared again. */
+/** Renders `summary`. Only then does it use the free try and store it to be shared again. */
 export async function createDoctorPdf(
   runtime: Runtime,
   summary: DoctorSummary,
@@ -26,12 +29,14 @@ export async function createDoctorPdf(
   const { access, isPro } = runtime.store.getState();
   if (!access.doctorPdf) throw new Error('access.doctorPdf is false because the free try is used');
 
-  const html = renderSummaryHtml(summary);
-  const file = await renderDoctorPdf(runtime, html);
+  const file = await renderDoctorPdf(runtime, summary);
   if (!isPro) {
     runCommand(
       runtime,
-      ({ transaction }) => updateSettings(transaction, { trialDoctorSummaryHtml: html }),
+      ({ transaction, now }) =>
+        updateSettings(transaction, {
+          trialDoctorSummary: { ...summary, createdAt: now.getTime() },
+        }),
       { entitlementChanges: { doctorPdfTrialUsed: true } },
     );
   }

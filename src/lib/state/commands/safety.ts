@@ -13,7 +13,7 @@ import { countDaysSince, getWeekStart, parseLocalDate, toLocalDate } from '@/lib
 import type { PauseClearReason, SafetyAnswers, SafetyPause } from '@/lib/domain/entities';
 import { isAwaitingDoctor } from '@/lib/domain/safety/safety-status';
 import type { TransactionContext } from '@/lib/state/app-state';
-import { runCommand, type Runtime } from '@/lib/state/runtime';
+import { getUserState, runCommand, type Runtime } from '@/lib/state/runtime';
 
 /**
  * Records that the safety questions were answered, with one event for each of `triggers`. An
@@ -68,26 +68,43 @@ function retractCheckInAnswer(transaction: Database, event: SafetyPause): void {
     upsertCheckIn(transaction, { ...checkIn, [event.trigger]: false });
 }
 
+/** A saved free doctor summary that lists the report is deleted, and its free try is returned. */
+function retractLatestReport(runtime: Runtime): void {
+  const { safety, records } = getUserState(runtime.store.getState());
+  const reportTime = safety.activeEvents.at(-1)?.startedAt ?? Infinity;
+  const events = safety.activeEvents.filter(({ startedAt }) => startedAt === reportTime);
+  const savedSummary = records.settings.trialDoctorSummary;
+  const isInSavedSummary = savedSummary !== null && savedSummary.createdAt >= reportTime;
+
+  runCommand(
+    runtime,
+    ({ transaction, now }) => {
+      updateSafetyPauses(transaction, events, { clearedAt: now.getTime(), clearReason: 'mistake' });
+      for (const event of events) retractCheckInAnswer(transaction, event);
+      if (isInSavedSummary) updateSettings(transaction, { trialDoctorSummary: null });
+    },
+    {
+      shouldRerank: true,
+      entitlementChanges: isInSavedSummary ? { doctorPdfTrialUsed: false } : undefined,
+    },
+  );
+}
+
 /**
  * Clears the pause. "mistake" retracts the latest report only, so an earlier one still holds the
  * pause. "spokeToDoctor" also confirms the events that were cleared with "feelWell".
  */
 export function clearSafetyPause(runtime: Runtime, clearReason: PauseClearReason): void {
+  if (clearReason === 'mistake') {
+    retractLatestReport(runtime);
+    return;
+  }
   runCommand(
     runtime,
     ({ transaction, now }) => {
       const events = listSafetyPauses(transaction);
       const activeEvents = events.filter(({ clearedAt }) => clearedAt === null);
-      const latestReport = activeEvents.filter(
-        ({ startedAt }) => startedAt === activeEvents.at(-1)?.startedAt,
-      );
-
-      updateSafetyPauses(transaction, clearReason === 'mistake' ? latestReport : activeEvents, {
-        clearedAt: now.getTime(),
-        clearReason,
-      });
-      if (clearReason === 'mistake')
-        latestReport.forEach((event) => retractCheckInAnswer(transaction, event));
+      updateSafetyPauses(transaction, activeEvents, { clearedAt: now.getTime(), clearReason });
       if (clearReason === 'spokeToDoctor')
         updateSafetyPauses(transaction, events.filter(isAwaitingDoctor), { clearReason });
     },

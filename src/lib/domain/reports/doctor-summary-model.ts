@@ -1,4 +1,7 @@
-export type SummarySectionKey = 'safety' | 'checks' | 'habits' | 'goals' | 'question';
+import type { Timestamp } from '@/lib/domain/calendar';
+
+export const SUMMARY_SECTION_KEYS = ['safety', 'checks', 'habits', 'goals', 'question'] as const;
+export type SummarySectionKey = (typeof SUMMARY_SECTION_KEYS)[number];
 
 export interface SummaryCell {
   text: string;
@@ -34,4 +37,19 @@ export interface SummarySection {
   blocks: SummaryBlock[];
   /** Marks the section that the doctor should read first. */
   isHighlighted?: boolean;
+}
+
+export interface DoctorSummary {
+  title: string;
+  /** The user's age and sex, the date, and the start of the records. */
+  subtitle: string;
+  sections: SummarySection[];
+  /** The citation of each reference range in `sections`. */
+  citations: string[];
+  disclaimer: string;
+}
+
+/** Stored as text and never as HTML, so that a backup file cannot put markup into the PDF. */
+export interface SavedDoctorSummary extends DoctorSummary {
+  createdAt: Timestamp;
 }
