@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { BEHAVIOR_CHANGES, type BehaviorChangeKey } from '@/lib/content/behavior-changes';
 import { formatActionSchedule } from '@/lib/domain/explanations/action-text';
 import { getActionOffer } from '@/lib/domain/scenario/scenario-actions';
+import { describeStudy } from '@/lib/domain/scenario/scenario-text';
 import { selectAction } from '@/lib/state/commands/actions';
 import { useAppState, useUser } from '@/lib/state/context';
 import { useCommand } from '@/lib/state/use-command';
@@ -58,11 +59,13 @@ function ActionOfferSection({ changeKey }: { changeKey: BehaviorChangeKey }): Re
 
 /** The study behind one behavior change, and the weekly action that starts it. */
 export function BehaviorChangeCard({ changeKey }: { changeKey: BehaviorChangeKey }): ReactNode {
-  const { title, domain, finding, sourceKey } = BEHAVIOR_CHANGES[changeKey];
+  const { age } = useUser().evaluation;
+  const change = BEHAVIOR_CHANGES[changeKey];
+  const { title, domain, sourceKey } = change;
   return (
     <Card>
       <CardHeader {...DOMAIN_ICONS[domain]} title={title} />
-      <Text variant="secondary">{finding}</Text>
+      <Text variant="secondary">{describeStudy(change, age)}</Text>
       <SourceLink sourceKey={sourceKey} />
       <Divider />
       <ActionOfferSection changeKey={changeKey} />

@@ -17,7 +17,7 @@ import type { UserStatus } from '@/lib/domain/user-status';
 import { isActionOfChange } from './scenario-actions';
 
 export type ChangeRestriction =
-  | { reason: 'paused' | 'existingHabit' | 'outsideStudyAges'; message: string }
+  | { reason: 'paused' | 'existingHabit'; message: string }
   | { reason: 'missingData'; message: string; missingStep: InputStep };
 
 /** Completing its actions in `MIN_HABIT_WEEKS` of the last `HABIT_WINDOW_WEEKS` is a habit. */
@@ -54,7 +54,7 @@ export function getChangeRestriction(
   changeKey: BehaviorChangeKey,
   user: UserStatus,
 ): ChangeRestriction | null {
-  const { effects, studyAges } = BEHAVIOR_CHANGES[changeKey];
+  const { effects } = BEHAVIOR_CHANGES[changeKey];
   const { evaluation, safety } = user;
 
   if (
@@ -65,16 +65,6 @@ export function getChangeRestriction(
 
   const habitMessage = describeExistingHabit(changeKey, user);
   if (habitMessage) return { reason: 'existingHabit', message: habitMessage };
-
-  if (
-    studyAges &&
-    (evaluation.age < studyAges.min || evaluation.age > (studyAges.max ?? Infinity))
-  ) {
-    const ages = studyAges.max
-      ? `${studyAges.min} to ${studyAges.max}`
-      : `${studyAges.min} and over`;
-    return { reason: 'outsideStudyAges', message: `No estimate: the study covers ages ${ages}` };
-  }
 
   if (effects.some((effect) => hasData(effect, evaluation))) return null;
   const [effect] = effects;

@@ -1,3 +1,4 @@
+import type { BehaviorChange } from '@/lib/content/behavior-changes';
 import { STATUS_LABELS } from '@/lib/content/labels';
 import type { UnitSystem } from '@/lib/content/taxonomy';
 import { formatCount } from '@/lib/domain/format';
@@ -47,4 +48,12 @@ export function summarizeScenario(
     title: `You could gain ${formatCount(best.gain, 'point')} ${best.ageText}`,
     message: `That is for “${best.goalTitle}.” Its status would stay the same.`,
   };
+}
+
+/** Returns the finding behind a behavior change, with a caveat when its study leaves out `age`. */
+export function describeStudy({ finding, studyAges }: BehaviorChange, age: number): string {
+  const { min = 0, max = Infinity } = studyAges ?? {};
+  return age >= min && age <= max
+    ? finding
+    : `${finding} People your age were not included, so the effect may differ for you.`;
 }
