@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 import { saveCheckIn } from '@/lib/state/commands/check-in';
 import { saveSafetyAnswers } from '@/lib/state/commands/safety';
 import { buildCheckInAnswers } from '@test/builders';
@@ -77,5 +79,31 @@ describe('after a year away', () => {
   it('scores a new check-in', () => {
     saveCheckIn(runtime, buildCheckInAnswers({ mood: 5 }));
     expect(getUser(runtime).evaluation.inputs.mood.value).toBe(5);
+  });
+});
+
+describe.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])('after a move to %s', (timeZone) => {
+  // Jest gives each test a copy of process.env, which the JavaScript engine does not read.
+  const hostEnvironment = runInThisContext('process.env');
+  const originalTimeZone = hostEnvironment.TZ;
+  let rows;
+
+  beforeEach(() => {
+    rows = readUserRows();
+    hostEnvironment.TZ = timeZone;
+    advanceDays(runtime, 0);
+  });
+
+  afterEach(() => {
+    hostEnvironment.TZ = originalTimeZone;
+  });
+
+  it('shows the local time of day', () => {
+    expect(runtime.services.clock.getNow().getHours()).not.toBe(9);
+  });
+
+  it('keeps every stored date and value', () => {
+    const isPastRow = (row) => !row.includes('"2027-01-11:');
+    expect(readUserRows().filter(isPastRow)).toEqual(rows.filter(isPastRow));
   });
 });

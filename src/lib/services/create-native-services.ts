@@ -1,17 +1,17 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { openDatabaseSync } from 'expo-sqlite';
 
+import { nativeBillingService } from './billing/native-billing-service';
 import { createId } from './create-id';
 import { createNativeCueService } from './cues/native-cue-service';
 import { createNativeDeviceServices } from './device/native-device-services';
 import { secureEntitlementStore } from './entitlement/secure-entitlement-store';
-import { nativeHealthSource } from './health/native-health-source';
-import type { Services } from './services';
-import { nativeBillingService } from './billing/native-billing-service';
 import { nativeExplainer } from './explainer/native-explainer';
 import { nativeFileService } from './files/native-file-service';
+import { nativeHealthSource } from './health/native-health-source';
 import { createNativeReminderService } from './reminders/native-reminder-service';
 import { NativeTimePicker } from './reminders/native-time-picker';
+import type { Services } from './services';
 import { createNativeWidgetService } from './widgets/native-widget-service';
 
 export function createNativeServices(): Services {

@@ -1,12 +1,12 @@
 import type { Database } from '@/lib/db/database';
 
+import type { BillingService } from './billing/billing-service';
 import type { CueService } from './cues/cue-service';
 import type { DeviceServices } from './device/device-services';
 import type { EntitlementStore } from './entitlement/entitlement-store';
-import type { HealthSource } from './health/health-source';
-import type { BillingService } from './billing/billing-service';
 import type { ExplainerService } from './explainer/explainer-service';
 import type { FileService } from './files/file-service';
+import type { HealthSource } from './health/health-source';
 import type { ReminderService } from './reminders/reminder-service';
 import type { TimePickerComponent } from './reminders/time-picker';
 import type { WidgetService } from './widgets/widget-service';

@@ -4,6 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Database, initializeDatabase } from '@/lib/db/database';
 import { FREE_ENTITLEMENT } from '@/lib/domain/access';
 import type { Entitlement } from '@/lib/domain/entities';
+import {
+  tryReadEntitlement,
+  tryWriteEntitlement,
+} from '@/lib/services/entitlement/entitlement-store';
 import type { Services } from '@/lib/services/services';
 
 import {
@@ -12,7 +16,6 @@ import {
   type TransactionContext,
   type UserState,
 } from './app-state';
-import { tryReadEntitlement } from '@/lib/services/entitlement/entitlement-store';
 
 export interface StoreState extends AppState {
   /** Increases with each committed command. History queries reload when it changes. */
@@ -31,7 +34,7 @@ export interface Runtime {
 interface CommandOptions {
   /** Also replace this week's actions that the user has not started. */
   shouldRerank?: boolean;
-  /** Written to the entitlement store as the last step of the transaction. */
+  /** Cached after the commit, so that a failed command never uses a free try. */
   entitlementChanges?: Partial<Entitlement>;
 }
 
@@ -69,14 +72,11 @@ export function runCommand<Result>(
   { shouldRerank = false, entitlementChanges }: CommandOptions = {},
 ): Result {
   const entitlement = { ...runtime.store.getState().entitlement, ...entitlementChanges };
-  const { result, state } = runTransaction(runtime, (context) => {
-    const outcome = {
-      result: write(context),
-      state: recomputeAppState(context, entitlement, shouldRerank),
-    };
-    if (entitlementChanges) runtime.services.entitlementStore.write(entitlement);
-    return outcome;
-  });
+  const { result, state } = runTransaction(runtime, (context) => ({
+    result: write(context),
+    state: recomputeAppState(context, entitlement, shouldRerank),
+  }));
+  if (entitlementChanges) tryWriteEntitlement(runtime.services.entitlementStore, entitlement);
   // Unchanged parts keep their identity, so components that select them do not render again.
   runtime.store.setState((previous) =>
     replaceEqualDeep(previous, { ...previous, ...state, revision: previous.revision + 1 }),

@@ -16,3 +16,13 @@ export function tryReadEntitlement(entitlementStore: EntitlementStore): Entitlem
     return null;
   }
 }
+
+/** Returns false when the write fails. Each later verification writes the record again. */
+export function tryWriteEntitlement(store: EntitlementStore, entitlement: Entitlement): boolean {
+  try {
+    store.write(entitlement);
+    return true;
+  } catch {
+    return false;
+  }
+}

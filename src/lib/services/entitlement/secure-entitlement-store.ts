@@ -8,6 +8,9 @@ import type { EntitlementStore } from './entitlement-store';
 const STORAGE_KEY = 'entitlement';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
+/** The app's latest read succeeded, so it knows which free tries are used. */
+let hasReadRecord = false;
+
 function readEntitlement(): Entitlement | null {
   const json = SecureStore.getItem(STORAGE_KEY, OPTIONS);
   try {
@@ -18,13 +21,18 @@ function readEntitlement(): Entitlement | null {
   }
 }
 
-/** Merges with the stored record, so that a failed read at launch cannot reset a used free try. */
+/** Merges with an unread record, so that a failed read at launch cannot reset a used free try. */
 function writeEntitlement(entitlement: Entitlement): void {
-  const merged = mergeUsedTrials(entitlement, readEntitlement());
+  const merged = hasReadRecord ? entitlement : mergeUsedTrials(entitlement, readEntitlement());
   SecureStore.setItem(STORAGE_KEY, JSON.stringify(merged), OPTIONS);
 }
 
 export const secureEntitlementStore: EntitlementStore = {
-  read: readEntitlement,
+  read: () => {
+    hasReadRecord = false;
+    const entitlement = readEntitlement();
+    hasReadRecord = true;
+    return entitlement;
+  },
   write: writeEntitlement,
 };

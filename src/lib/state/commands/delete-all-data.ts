@@ -1,6 +1,6 @@
 import { recreateTables } from '@/lib/db/database';
-import { runCommand, type Runtime } from '@/lib/state/runtime';
 import { ignoreRejection } from '@/lib/services/ignore-rejection';
+import { runCommand, type Runtime } from '@/lib/state/runtime';
 
 /**
  * Returns the app to a fresh install. The widgets and the reminder follow the state, so they are

@@ -2,7 +2,10 @@ import { PRO_FEATURES } from '@/lib/content/taxonomy';
 import { canUseFeature } from '@/lib/domain/access';
 import { mergeUsedTrials, type StoreEntitlement } from '@/lib/domain/billing/subscription';
 import type { Entitlement } from '@/lib/domain/entities';
-import { tryReadEntitlement } from '@/lib/services/entitlement/entitlement-store';
+import {
+  tryReadEntitlement,
+  tryWriteEntitlement,
+} from '@/lib/services/entitlement/entitlement-store';
 import { refreshAppState, runCommand, type Runtime, setErrorMessage } from '@/lib/state/runtime';
 
 const SUBSCRIPTION_SAVE_ERROR_MESSAGE =
@@ -21,17 +24,6 @@ function setEntitlementState(runtime: Runtime, entitlement: Entitlement): void {
     refreshAppState(runtime);
 }
 
-/** Runs `save`, and returns false if it throws. */
-function trySave(save: () => void): boolean {
-  try {
-    save();
-    return true;
-  } catch (error) {
-    console.warn('Saving the verified entitlement failed', error);
-    return false;
-  }
-}
-
 /**
  * Records an answer of the store. A payment cannot be rolled back, so the cache and the state are
  * updated independently, and a new subscriber is told if either update fails.
@@ -45,10 +37,13 @@ export function applyStoreEntitlement(runtime: Runtime, storeEntitlement: StoreE
     lastVerifiedAt: clock.getNow().getTime(),
   };
 
-  const isCached = trySave(() => entitlementStore.write(entitlement));
-  const isApplied = trySave(() => setEntitlementState(runtime, entitlement));
-  const isNewSubscriber = entitlement.isPro && !wasPro;
-  if (isNewSubscriber && !(isCached && isApplied))
+  let isSaved = tryWriteEntitlement(entitlementStore, entitlement);
+  try {
+    setEntitlementState(runtime, entitlement);
+  } catch {
+    isSaved = false;
+  }
+  if (!isSaved && entitlement.isPro && !wasPro)
     setErrorMessage(runtime, SUBSCRIPTION_SAVE_ERROR_MESSAGE);
 }
 
