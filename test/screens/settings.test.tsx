@@ -46,6 +46,6 @@ it('saves limitations', async () => {
 
 it('states the age from which decades count on the Sources screen', async () => {
   await pressButton(/^Sources/);
-  await pressButton('Goal statuses');
+  await pressButton(/^Goal statuses/);
   expect(screen.getByText(/each full decade past age 50/)).toBeOnTheScreen();
 });

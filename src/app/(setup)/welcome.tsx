@@ -8,13 +8,13 @@ import { Landscape } from '@/components/illustrations/landscape';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { WELLNESS_NOTICE } from '@/lib/content/labels';
 import { acceptDisclaimer } from '@/lib/state/commands/setup';
 import { useCommand } from '@/lib/state/use-command';
 import { createStylesHook } from '@/lib/theme/theme';
 import { SPACING } from '@/lib/theme/tokens';
-import { Row } from '@/components/ui/row';
 
 export default function WelcomeScreen(): ReactNode {
   const styles = useStyles();

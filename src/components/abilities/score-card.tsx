@@ -28,7 +28,7 @@ export function ScoreCard({
 }: ScoreCardProps): ReactNode {
   return (
     <Card
-      label={joinLabel(title, score === null ? NO_DATA_LABEL : `${score} out of 100`, reason)}
+      label={joinLabel(title, score === null ? NO_DATA_LABEL : `${score} (out of 100)`, reason)}
       onPress={onPress}
     >
       <Row>

@@ -24,7 +24,7 @@ export function FeatureCard({ feature, path, ...cardProps }: FeatureCardProps): 
     <ListCard
       {...cardProps}
       title={title}
-      label={joinLabel(title, cardProps.subtitle, isLocked && 'Part of Spryway Pro')}
+      label={joinLabel(title, cardProps.subtitle, isLocked && 'Pro feature, locked')}
       trailing={isLocked ? <Chip icon={Lock} label="Pro" /> : undefined}
       onPress={() => router.navigate(path)}
     />

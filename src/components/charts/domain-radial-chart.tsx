@@ -9,10 +9,10 @@ import { RadialGlow } from '@/components/ui/radial-glow';
 import { DOMAIN_LABELS, NO_DATA_LABEL } from '@/lib/content/labels';
 import { DOMAINS } from '@/lib/content/taxonomy';
 import type { DomainScores } from '@/lib/domain/scoring/evaluation';
+import { DOMAIN_FILL_COLORS } from '@/lib/theme/palettes';
 import { useTheme } from '@/lib/theme/theme';
 
 import { ChartPosition } from './chart-position';
-import { DOMAIN_FILL_COLORS } from '@/lib/theme/palettes';
 
 /** In a view box from -100 to 100. */
 const INNER_RADIUS = 15;

@@ -5,8 +5,10 @@ import { View } from 'react-native';
 
 import { type ColoredIcon, STATUS_ICONS } from '@/components/icons';
 import { Landscape } from '@/components/illustrations/landscape';
+import { getImageProps, joinLabel } from '@/components/ui/accessibility';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { LOCKED_LABEL, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
 import type { GoalStatus } from '@/lib/content/taxonomy';
 import { createStylesHook, useTheme } from '@/lib/theme/theme';
 
@@ -24,7 +26,13 @@ const NODE_ICONS: Record<TimelineNode['state'], ColoredIcon> = {
   unknown: { icon: CircleDashed, color: 'textSecondary' },
 };
 
-/** Statuses by age on a path through the landscape. The parent supplies the text equivalent. */
+const NODE_LABELS: Record<TimelineNode['state'], string> = {
+  ...STATUS_LABELS,
+  locked: LOCKED_LABEL,
+  unknown: NO_DATA_LABEL,
+};
+
+/** Statuses by age on a path through the landscape. */
 export function TrajectoryTimeline({ nodes }: { nodes: readonly TimelineNode[] }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -35,7 +43,12 @@ export function TrajectoryTimeline({ nodes }: { nodes: readonly TimelineNode[] }
   const knownCount = nodes.filter(({ state }) => state !== 'locked' && state !== 'unknown').length;
 
   return (
-    <View style={styles.frame}>
+    <View
+      {...getImageProps(
+        joinLabel(...nodes.map(({ label, state }) => `${label}: ${NODE_LABELS[state]}`)),
+      )}
+      style={styles.frame}
+    >
       <Landscape variant="banner" surface="cardBackground" />
       <ChartLine dashed points={points.slice(Math.max(0, knownCount - 1))} color="textSecondary" />
       <ChartLine points={points.slice(0, knownCount)} color="primary" strokeWidth={4} />

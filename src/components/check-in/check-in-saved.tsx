@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import { CompletionIllustration } from '@/components/illustrations/completion-illustration';
+import { ReminderOffer } from '@/components/reminders/reminder-offer';
 import { LowMoodCard } from '@/components/safety/low-mood-card';
 import { Button } from '@/components/ui/button';
 import { navigateBack } from '@/components/ui/navigation';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Title } from '@/components/ui/title';
-import { ReminderOffer } from '@/components/reminders/reminder-offer';
 
 export function CheckInSaved(): ReactNode {
   return (

@@ -4,8 +4,11 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 
 import { ReachedGoalCard } from '@/components/goals/reached-goal-card';
+import { WeeklyPlanLink } from '@/components/plan/weekly-plan-link';
+import { ReminderOffer } from '@/components/reminders/reminder-offer';
 import { LowMoodCard } from '@/components/safety/low-mood-card';
 import { FallRiskNotice } from '@/components/trajectory/fall-risk-notice';
+import { HealthChangeCard } from '@/components/trends/health-change-card';
 import { ListCard } from '@/components/ui/list-card';
 import { CHECK_LABELS } from '@/lib/content/labels';
 import { parseLocalDate } from '@/lib/domain/calendar';
@@ -13,9 +16,6 @@ import { findCurrentCheckIn, isCheckInDue } from '@/lib/domain/checks/assessment
 import { listDueChecks } from '@/lib/domain/checks/check-rules';
 import { capitalizeText, formatList } from '@/lib/domain/format';
 import { useAppState, useUser } from '@/lib/state/context';
-import { ReminderOffer } from '@/components/reminders/reminder-offer';
-import { WeeklyPlanLink } from '@/components/plan/weekly-plan-link';
-import { HealthChangeCard } from '@/components/trends/health-change-card';
 
 /** The notes and prompts under Home's three answers. */
 export function FollowUpCards(): ReactNode {

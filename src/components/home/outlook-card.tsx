@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type TimelineNode, TrajectoryTimeline } from '@/components/charts/trajectory-timeline';
 import { joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';
 import { navigateToTab } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
 import { formatOutlookHeadline, getOutlook } from '@/lib/domain/explanations/outlook';
 import { ESTIMATE_NOTICE, formatAgeLabel } from '@/lib/domain/explanations/trajectory-text';
@@ -26,13 +26,9 @@ export function OutlookCard(): ReactNode {
   const allRows = outlook
     ? getTrajectoryRows(outlook.points, evaluation.age, canSeeAllDecades)
     : [evaluation.age, ...listDecadeAges(evaluation.age)].map((age) => ({ age, point: null }));
-  const rows = allRows.slice(0, canSeeAllDecades ? 4 : 3).map(({ age, point }) => ({
+  const nodes = allRows.slice(0, canSeeAllDecades ? 4 : 3).map(({ age, point }): TimelineNode => ({
     label: formatAgeLabel(age, evaluation.age),
-    status: point?.status,
-  }));
-  const nodes = rows.map(({ label, status }): TimelineNode => ({
-    label,
-    state: status ?? (outlook ? 'locked' : 'unknown'),
+    state: point?.status ?? (outlook ? 'locked' : 'unknown'),
   }));
 
   const headline = outlook ? formatOutlookHeadline(outlook) : 'Your path starts here';
@@ -44,18 +40,15 @@ export function OutlookCard(): ReactNode {
     : `${NO_DATA_LABEL} for an estimate yet.`;
   // A long headline is smaller, so that all three answers fit on the screen.
   const variant = headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'cardTitle' : 'headline';
-  const timelineText = rows.map(
-    ({ label, status }) => status && `${label}: ${STATUS_LABELS[status]}`,
-  );
 
   return (
-    <Card
-      label={joinLabel(headline, detail, ...timelineText)}
-      onPress={() => navigateToTab('/trajectory')}
-      style={styles.card}
-    >
+    <Card style={styles.card}>
       <TrajectoryTimeline nodes={nodes} />
-      <View style={styles.text}>
+      <Touchable
+        label={joinLabel(headline, detail)}
+        onPress={() => navigateToTab('/trajectory')}
+        style={styles.text}
+      >
         {outlook ? (
           <Text variant={variant}>
             {outlook.prefix}{' '}
@@ -68,7 +61,7 @@ export function OutlookCard(): ReactNode {
           <Text variant={variant}>{headline}</Text>
         )}
         <Text variant="secondary">{detail}</Text>
-      </View>
+      </Touchable>
     </Card>
   );
 }

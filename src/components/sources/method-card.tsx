@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
@@ -18,17 +19,18 @@ import { SourceLink } from './source-link';
 
 export function MethodCard({ method }: { method: Method }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
+  const subtitle = formatCount(method.sourceKeys.length, 'source');
   return (
     <Card tint={isExpanded ? 'primary' : undefined} style={styles.card}>
       <Touchable
-        label={method.title}
+        label={joinLabel(method.title, subtitle)}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
         <Row>
           <Column gap="none" fill>
             <Text variant="cardTitle">{method.title}</Text>
-            <Text variant="secondary">{formatCount(method.sourceKeys.length, 'source')}</Text>
+            <Text variant="secondary">{subtitle}</Text>
           </Column>
           <Icon icon={isExpanded ? ChevronUp : ChevronDown} />
         </Row>

@@ -15,7 +15,7 @@ import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { DOMAIN_LABELS, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
+import { DOMAIN_LABELS, LOCKED_LABEL, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
 import type { Goal } from '@/lib/domain/entities';
 import {
   describeStatusReason,
@@ -23,13 +23,13 @@ import {
   listMissingDomains,
   listMissingSteps,
 } from '@/lib/domain/explanations/trajectory-text';
+import { formatList } from '@/lib/domain/format';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
 import type { GoalProjection, GoalTrajectory } from '@/lib/domain/scoring/evaluation';
 import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
 import { useAppState, useUser } from '@/lib/state/context';
 
 import { StatusChip } from './status-chip';
-import { formatList } from '@/lib/domain/format';
 
 function ProjectionDetails({
   goal,
@@ -57,11 +57,7 @@ function ProjectionDetails({
             <Column
               gap="xs"
               {...getGroupProps(
-                joinLabel(
-                  label,
-                  point ? STATUS_LABELS[point.status] : 'Locked, part of Spryway Pro',
-                  reason,
-                ),
+                joinLabel(label, point ? STATUS_LABELS[point.status] : LOCKED_LABEL, reason),
               )}
             >
               <Row spaced>

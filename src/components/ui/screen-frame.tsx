@@ -50,6 +50,7 @@ export function ScreenFrame({
         {header && !isLargeText ? <View style={column}>{header}</View> : null}
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content, !isFooterPinned && bottomPadding]}
         >

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/lib/theme/tokens';
 
 import { Column } from './column';
 import { Row } from './row';
 import { Text } from './text';
-import { StyleSheet } from 'react-native';
-import { SPACING } from '@/lib/theme/tokens';
 
 interface SectionProps extends PropsWithChildren {
   title: string;

@@ -17,7 +17,7 @@ interface TextListProps {
 }
 
 export function TextList({ items, numbered = false, color = 'primary' }: TextListProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   return (
     <Column>
       {items.map((item, index) => (
@@ -35,7 +35,13 @@ export function TextList({ items, numbered = false, color = 'primary' }: TextLis
               </Text>
             </View>
           ) : (
-            <View style={[styles.bullet, { backgroundColor: colors[color] }]} />
+            <View
+              style={[
+                styles.bullet,
+                isLargeText && styles.separator,
+                { backgroundColor: colors[color] },
+              ]}
+            />
           )}
           <Column fill>
             <Text>{item}</Text>
@@ -54,5 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
+  // At large text sizes the bullet is above its item, where a bar reads better than a dot.
+  separator: { width: 56, height: 4 },
   bullet: { width: 8, height: 8, marginTop: 9, borderRadius: RADII.pill },
 });

@@ -32,6 +32,8 @@ export const CHECK_LABELS: Record<CheckType, string> = {
 
 export const NO_DATA_LABEL = 'Not enough data';
 
+export const LOCKED_LABEL = 'Locked, part of Spryway Pro';
+
 export const WELLNESS_NOTICE =
   'General wellness, not medical advice. See your doctor before starting new exercise.';
 

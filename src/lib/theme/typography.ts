@@ -17,10 +17,10 @@ export interface TextVariantStyle {
 const { heading, headingBold, body, bodyStrong, mono } = FONT_FAMILIES;
 
 const VARIANTS = {
-  display: { fontFamily: headingBold, fontSize: 38, lineHeight: 43, maxFontSizeMultiplier: 1.5 },
-  title: { fontFamily: headingBold, fontSize: 30, lineHeight: 36, maxFontSizeMultiplier: 1.8 },
-  headline: { fontFamily: heading, fontSize: 25, lineHeight: 31, maxFontSizeMultiplier: 2.1 },
-  cardTitle: { fontFamily: heading, fontSize: 20, lineHeight: 25, maxFontSizeMultiplier: 2.6 },
+  display: { fontFamily: headingBold, fontSize: 38, lineHeight: 43, maxFontSizeMultiplier: 1.35 },
+  title: { fontFamily: headingBold, fontSize: 30, lineHeight: 36, maxFontSizeMultiplier: 1.6 },
+  headline: { fontFamily: heading, fontSize: 25, lineHeight: 31, maxFontSizeMultiplier: 1.9 },
+  cardTitle: { fontFamily: heading, fontSize: 20, lineHeight: 25, maxFontSizeMultiplier: 2.4 },
   body: { fontFamily: body, fontSize: 18, lineHeight: 25 },
   bodyStrong: { fontFamily: bodyStrong, fontSize: 18, lineHeight: 24 },
   secondary: { fontFamily: body, fontSize: 16, lineHeight: 22 },

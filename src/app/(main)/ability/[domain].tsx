@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { DomainActionSection } from '@/components/abilities/domain-action-section';
 import { InputCard } from '@/components/abilities/input-card';
 import { ScoreCard } from '@/components/abilities/score-card';
+import { ExplainResultCard } from '@/components/coach/explain-result-card';
 import { DOMAIN_ICONS } from '@/components/icons';
 import { NotFoundScreen } from '@/components/shell/not-found-screen';
 import { Screen } from '@/components/ui/screen';
@@ -14,7 +15,6 @@ import { DOMAINS } from '@/lib/content/taxonomy';
 import { isOneOf } from '@/lib/domain/collections';
 import { describeDomain } from '@/lib/domain/explanations/domain-text';
 import { useUser } from '@/lib/state/context';
-import { ExplainResultCard } from '@/components/coach/explain-result-card';
 
 export default function DomainScreen(): ReactNode {
   const { domain } = useLocalSearchParams();

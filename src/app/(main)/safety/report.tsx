@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorText } from '@/components/ui/error-text';
 import { navigateBack } from '@/components/ui/navigation';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import type { SafetyAnswers } from '@/lib/domain/entities';
@@ -37,6 +38,13 @@ export default function SafetyReportScreen(): ReactNode {
             onPress={() => router.navigate('/safety/emergency')}
           />
         </EmptyState>
+        <Notice
+          color="mind"
+          title="If you feel hopeless"
+          message="If you have thoughts of hurting yourself, someone is ready to talk now."
+        >
+          <CallButton line="crisis" />
+        </Notice>
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import Bandage from 'lucide-react-native/icons/bandage';
 import Archive from 'lucide-react-native/icons/archive';
+import Bandage from 'lucide-react-native/icons/bandage';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Flag from 'lucide-react-native/icons/flag';

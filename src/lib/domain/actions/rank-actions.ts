@@ -2,6 +2,7 @@ import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
 import { getAction } from '@/lib/content/actions/action-library';
 import type { Domain } from '@/lib/content/taxonomy';
 import { isActionAllowed } from '@/lib/domain/safety/eligibility';
+import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import type { UserStatus } from '@/lib/domain/user-status';
 
 import { listActionCandidates } from './action-candidates';
@@ -12,7 +13,6 @@ import {
 } from './action-history';
 import { rankDomains, rotateDomains } from './domain-ranking';
 import { isStarted } from './progression';
-import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 
 export const MAX_ACTION_COUNT = 3;
 

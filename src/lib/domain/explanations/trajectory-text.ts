@@ -3,11 +3,11 @@ import type { Domain } from '@/lib/content/taxonomy';
 import type { Goal } from '@/lib/domain/entities';
 import { formatDate } from '@/lib/domain/format';
 import { getGoalWeights } from '@/lib/domain/goals/goal-rules';
+import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import type { SafetyStatus } from '@/lib/domain/safety/safety-status';
 import type { DomainScores, InputScores, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
 
 import { getDomainInputStep, type InputStep } from './domain-text';
-import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 
 export const ESTIMATE_NOTICE = 'An estimate, not a prediction';
 
