@@ -22,7 +22,11 @@ export async function advanceTime(milliseconds = 0) {
  * Launches the real router over the database of `services`, as a cold start would. The result's
  * `runtime` is the one that the rendered app uses.
  */
-export async function renderApp({ services }: { services: TestServices }, initialUrl = '/') {
+export async function renderApp(
+  { services }: { services: TestServices },
+  initialUrl = '/',
+  routeOverrides = {},
+) {
   const onRuntime = jest.fn();
   backHandlers = [];
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
@@ -44,7 +48,10 @@ export async function renderApp({ services }: { services: TestServices }, initia
     );
   }
 
-  const { getPathname, unmount } = renderRouter('./src/app', { initialUrl, wrapper: Wrapper });
+  const { getPathname, unmount } = renderRouter(
+    { appDir: './src/app', overrides: routeOverrides },
+    { initialUrl, wrapper: Wrapper },
+  );
   await advanceTime(1);
   return { services, getPathname, unmount, runtime: onRuntime.mock.lastCall?.[0] as TestRuntime };
 }

@@ -3,9 +3,9 @@ import initSqlJs from 'sql.js';
 
 import { createSharedFakes } from '@dev/fake-services';
 import { injectStorageFaults } from '@dev/fake-storage';
+import { FakeTimePicker } from '@dev/fake-time-picker';
 
 import { NOW } from './builders';
-import { FakeTimePicker } from '@dev/fake-time-picker';
 
 const sqlJsPromise = initSqlJs();
 
