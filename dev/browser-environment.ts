@@ -11,8 +11,8 @@ import type { DevEnvironment } from './dev-services';
 import { emulateFontScale, emulateSafeAreaInsets } from './emulate-device';
 import { getFakeModes, setFakeModes } from './fake-modes';
 import type { SharedFakes } from './fake-services';
-import { SAMPLE_KEYS } from './samples/sample-users';
 import { FakeTimePicker } from './fake-time-picker';
+import { SAMPLE_KEYS } from './samples/sample-users';
 
 const STORAGE_KEY = 'spryway-preview';
 

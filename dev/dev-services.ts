@@ -5,17 +5,17 @@ import { Platform } from 'react-native';
 import { createId } from '@/lib/services/create-id';
 import { createNativeCueService } from '@/lib/services/cues/native-cue-service';
 import { createNativeDeviceServices } from '@/lib/services/device/native-device-services';
+import { nativeFileService } from '@/lib/services/files/native-file-service';
+import { NativeTimePicker } from '@/lib/services/reminders/native-time-picker';
 import type { Services } from '@/lib/services/services';
 import { createRuntime } from '@/lib/state/runtime';
 
 import { createBrowserEnvironment } from './browser-environment';
+import { createBrowserFileService } from './browser-files';
 import { createSharedFakes, type FakeServices } from './fake-services';
 import { injectStorageFaults } from './fake-storage';
 import { loadSampleUser } from './samples/load-sample-user';
 import { SAMPLE_USERS, type SampleKey } from './samples/sample-users';
-import { nativeFileService } from '@/lib/services/files/native-file-service';
-import { NativeTimePicker } from '@/lib/services/reminders/native-time-picker';
-import { createBrowserFileService } from './browser-files';
 
 /** What differs between the dev entry on a phone and in the browser. */
 export interface DevEnvironment {

@@ -7,12 +7,12 @@ const IPHONE_INSETS = { top: 47, bottom: 34 };
 /** A CustomEvent on `window` whose `detail` is the new font scale. */
 const FONT_SCALE_EVENT = 'fontscalechange';
 
-/** Matches each text variant by the inline font family and size that react-native-web writes. */
+/** Matches each text variant by the inline font style that react-native-web writes. */
 function createFontScaleCss(fontScale: number): string {
   return Object.values(TEXT_VARIANTS)
     .map(({ fontFamily, fontSize, lineHeight, maxFontSizeMultiplier = Infinity }) => {
       const scale = Math.min(fontScale, maxFontSizeMultiplier);
-      return `[style*="${fontFamily}"][style*="font-size: ${fontSize}px"] {
+      return `[style*="${fontFamily}"][style*="font-size: ${fontSize}px"]:is(input, textarea, [style*="line-height: ${lineHeight}px"]) {
         font-size: ${fontSize * scale}px !important; line-height: ${lineHeight * scale}px !important }`;
     })
     .join('\n');

@@ -28,7 +28,7 @@ for (const scene of SCENES) {
     const page = await openScene(scene, DEVICES[0]);
     await page.addScriptTag({ content: axe.source });
 
-    const faults = (await page.pageErrors()).map(String);
+    const faults: string[] = [];
     for (const device of DEVICES) {
       await switchDevice(page, device);
       // At the largest size, a long word of body text is wider than a phone.

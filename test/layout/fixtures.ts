@@ -1,4 +1,4 @@
-import { type BrowserContext, type Page, test as baseTest } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 
 import type { SampleKey } from '@dev/samples/sample-users';
 
@@ -26,21 +26,19 @@ async function loadApp(page: Page, path: string, options: Record<string, string>
   await page.getByRole('button').first().waitFor({ timeout: 150_000 });
 }
 
-/** Each worker keeps one browser context, so the bundle and the sample users are built once. */
-export const test = baseTest.extend<TestFixtures, { workerContext: BrowserContext }>({
-  workerContext: [
+/** Each worker keeps one page, so the bundle is compiled and each sample user is built once. */
+export const test = baseTest.extend<TestFixtures, { workerPage: Page }>({
+  workerPage: [
     async ({ browser }, provide, { project }) => {
       const { baseURL, locale } = project.use;
-      const context = await browser.newContext({ baseURL, locale, reducedMotion: 'reduce' });
-      context.setDefaultTimeout(20_000);
-      await context.clock.install();
-      await provide(context);
+      const page = await browser.newPage({ baseURL, locale, reducedMotion: 'reduce' });
+      page.setDefaultTimeout(30_000);
+      await provide(page);
     },
     { scope: 'worker' },
   ],
 
-  openScene: async ({ workerContext }, provide) => {
-    const page = await workerContext.newPage();
+  openScene: async ({ workerPage: page }, provide) => {
     await provide(async ({ sample, path = '/', options, prepare }, { fontScale, ...viewport }) => {
       await page.setViewportSize(viewport);
       if (sample && !storedSamples.has(sample)) {
@@ -55,7 +53,7 @@ export const test = baseTest.extend<TestFixtures, { workerContext: BrowserContex
       await prepare?.(page);
       return page;
     });
-    await page.close();
+    expect(await page.pageErrors()).toEqual([]);
   },
 });
 

@@ -3,9 +3,9 @@ import { clickControls, type Scene } from '@test/layout/scene';
 export const scenes: Scene[] = [
   { name: 'trajectory-new', sample: 'new', path: '/trajectory' },
   { name: 'trajectory-free', sample: 'free', path: '/trajectory' },
-  { name: 'trajectory-pro', sample: 'pro', path: '/trajectory' },
+  { name: 'trajectory-pro', sample: 'recentPro', path: '/trajectory' },
   { name: 'abilities-new', sample: 'new', path: '/abilities' },
-  { name: 'abilities-pro', sample: 'pro', path: '/abilities' },
+  { name: 'abilities-pro', sample: 'recentPro', path: '/abilities' },
   {
     name: 'abilities-light',
     sample: 'free',
@@ -13,12 +13,12 @@ export const scenes: Scene[] = [
     prepare: (page) => clickControls(page, 'Settings', 'Daylight, light', 'Back'),
   },
   { name: 'strength', sample: 'free', path: '/ability/strength' },
-  { name: 'walking', sample: 'pro', path: '/ability/walking' },
+  { name: 'walking', sample: 'recentPro', path: '/ability/walking' },
   {
     name: 'sources',
     sample: 'new',
     path: '/sources',
-    prepare: (page) => clickControls(page, 'Goal statuses'),
+    prepare: (page) => clickControls(page, /^Goal statuses/),
   },
   {
     name: 'source-offline',

@@ -29,7 +29,6 @@ export const scenes: Scene[] = [
     prepare: async (page) => {
       await clickControls(page, 'Subscribe');
       await page.locator('[aria-busy=true]').waitFor();
-      await page.clock.fastForward(15_000);
       await page.getByText('This is taking a while').waitFor();
     },
   },

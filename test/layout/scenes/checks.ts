@@ -2,10 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { clickControls, type Scene } from '@test/layout/scene';
 
-/** Starts a check, and moves the clock to `seconds` after its lead-in. */
+/** Starts a check, and stops the clock at `seconds` after its lead-in. */
 async function runTimer(page: Page, seconds: number, ...startControls: string[]) {
   await clickControls(page, 'Continue', 'Start', ...startControls);
-  await page.clock.fastForward((5 + seconds) * 1000);
+  await page.evaluate(
+    (offsetMs) => {
+      const time = Date.now() + offsetMs;
+      Date.now = () => time;
+    },
+    (5 + seconds) * 1000,
+  );
+  await page.getByText('to get ready').waitFor({ state: 'hidden' });
 }
 
 function createCheckScene(type: string, name: string, prepare?: Scene['prepare']): Scene {

@@ -5,7 +5,7 @@ import { clickControls, type Scene } from '@test/layout/scene';
 async function selectQuestions(page: Page, ...questions: (string | RegExp)[]) {
   for (const question of questions) {
     await clickControls(page, 'See all questions', question);
-    await page.clock.fastForward(1000);
+    await page.waitForTimeout(600);
   }
 }
 

@@ -3,7 +3,7 @@ import { clickControls, type Scene } from '@test/layout/scene';
 export const scenes: Scene[] = [
   { name: 'new', sample: 'new' },
   { name: 'free', sample: 'free' },
-  { name: 'pro', sample: 'pro' },
+  { name: 'pro', sample: 'recentPro' },
   { name: 'paused', sample: 'paused' },
   { name: 'check-in-and-retest-due', sample: 'free', options: { now: '2027-02-16T19:00:00' } },
   { name: 'target-age-reached', sample: 'new', options: { now: '2048-03-02T13:00:00' } },
