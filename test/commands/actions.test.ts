@@ -1,4 +1,4 @@
-import { getActionDomain } from '@/lib/domain/actions/rank-actions';
+import { getActionDomain } from '@/lib/content/actions/action-library';
 import {
   declineAction,
   logActionToday,

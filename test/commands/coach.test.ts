@@ -4,7 +4,7 @@ import {
 } from '@/lib/db/repositories/coach-messages';
 import { QUESTIONS } from '@/lib/domain/coach/question-library';
 import { getRemainingMessageCount } from '@/lib/domain/coach/quota';
-import { URGENT_ANSWERS } from '@/lib/domain/coach/urgent-message';
+import { URGENT_ANSWERS } from '@/lib/domain/coach/urgent-answers';
 import { saveCheckIn } from '@/lib/state/commands/check-in';
 import {
   answerSelectedQuestion,

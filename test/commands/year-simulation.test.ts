@@ -1,5 +1,5 @@
+import { isExercise } from '@/lib/content/actions/action-definition';
 import { getAction } from '@/lib/content/actions/action-library';
-import { isExercise } from '@/lib/domain/safety/eligibility';
 import { markActionDone } from '@/lib/state/commands/actions';
 import { saveCheckIn } from '@/lib/state/commands/check-in';
 import { saveLimitations } from '@/lib/state/commands/settings';

@@ -7,8 +7,8 @@ import { CardHeader } from '@/components/ui/card-header';
 import { Divider } from '@/components/ui/divider';
 import { METRIC_LABELS } from '@/lib/content/labels';
 import type { NormMetric } from '@/lib/content/taxonomy';
-import { getInputStep } from '@/lib/domain/explanations/domain-text';
 import { formatMetricValue } from '@/lib/domain/explanations/metric-text';
+import { getInputStep } from '@/lib/domain/input-steps';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
 import { useUser } from '@/lib/state/context';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { INPUT_STEP_LABELS, type InputStep } from '@/lib/domain/explanations/domain-text';
+import { getInputStepLabel, type InputStep } from '@/lib/domain/input-steps';
 import { useAppState } from '@/lib/state/context';
 
 export function getInputStepPath(step: InputStep): string {
@@ -12,9 +12,7 @@ export function getInputStepPath(step: InputStep): string {
 
 /** Opens the screen where the user supplies a missing input. */
 export function InputStepButton({ step }: { step: InputStep }): ReactNode {
-  const isHealthConnected = useAppState((state) => state.settings.healthConnection === 'connected');
-  const label =
-    step === 'health' && isHealthConnected ? 'Check your health data' : INPUT_STEP_LABELS[step];
+  const label = useAppState((state) => getInputStepLabel(step, state.settings.healthConnection));
   return (
     <Button variant="tonal" label={label} onPress={() => router.navigate(getInputStepPath(step))} />
   );

@@ -8,8 +8,7 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Section } from '@/components/ui/section';
 import { TextList } from '@/components/ui/text-list';
-import type { ActionDefinition } from '@/lib/content/actions/action-definition';
-import { isExercise } from '@/lib/domain/safety/eligibility';
+import { type ActionDefinition, isExercise } from '@/lib/content/actions/action-definition';
 
 export function ActionInstructions({ action }: { action: ActionDefinition }): ReactNode {
   return (

@@ -6,12 +6,11 @@ import { OptionCard } from '@/components/ui/option-card';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import type { ActionDefinition } from '@/lib/content/actions/action-definition';
+import { type ActionDefinition, isExercise } from '@/lib/content/actions/action-definition';
 import { type Joint, JOINTS } from '@/lib/content/taxonomy';
 import { DECLINED_ACTION_EXCLUSION_WEEKS } from '@/lib/domain/actions/action-history';
 import { DECLINE_REASONS, type DeclineReason } from '@/lib/domain/entities';
 import { capitalizeText } from '@/lib/domain/format';
-import { isExercise } from '@/lib/domain/safety/eligibility';
 import { declineAction } from '@/lib/state/commands/actions';
 import { useSubmitCommand } from '@/lib/state/use-command';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { clampNumber } from '@/lib/domain/number-input';
+import { clampNumber } from '@/lib/domain/scoring/statistics';
 import { applyOpacity, type ColorToken } from '@/lib/theme/palettes';
 import { createStylesHook, useTheme } from '@/lib/theme/theme';
 import { RADII } from '@/lib/theme/tokens';

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import { CHECK_IN_QUESTIONS } from '@/lib/content/check-in-questions';
 import { CHECK_IN_METRICS, type CheckInMetric } from '@/lib/content/taxonomy';
-import { findCurrentCheckIn } from '@/lib/domain/checks/assessment';
+import { findCurrentCheckIn } from '@/lib/domain/check-in';
 import { createRecord } from '@/lib/domain/collections';
 import type { CheckInAnswers } from '@/lib/domain/entities';
 import { completeSafetyAnswers } from '@/lib/domain/safety/safety-answers';

@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { Title } from '@/components/ui/title';
 import { CHECK_DEFINITIONS } from '@/lib/content/checks';
+import { getCheckValue } from '@/lib/domain/checks/check-rules';
 import type { CheckResult } from '@/lib/domain/entities';
 import { getResultHeadline } from '@/lib/domain/explanations/check-text';
 import {
@@ -20,7 +21,6 @@ import {
   formatMetricValue,
   getMetricUnit,
 } from '@/lib/domain/explanations/metric-text';
-import { getCheckValue } from '@/lib/domain/scoring/input-scores';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
 import { useUser } from '@/lib/state/context';
 

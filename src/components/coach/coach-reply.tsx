@@ -10,7 +10,7 @@ import { Divider } from '@/components/ui/divider';
 import { LinkRow } from '@/components/ui/link-row';
 import { Section } from '@/components/ui/section';
 import { SOURCES } from '@/lib/content/sources';
-import { URGENT_ANSWERS } from '@/lib/domain/coach/urgent-message';
+import { URGENT_ANSWERS } from '@/lib/domain/coach/urgent-answers';
 import type { CoachMessage } from '@/lib/domain/entities';
 import { getCrisisNumber, getEmergencyNumber } from '@/lib/domain/safety/emergency-contacts';
 import { useServices, useUser } from '@/lib/state/context';

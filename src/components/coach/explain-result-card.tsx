@@ -9,7 +9,7 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { Text } from '@/components/ui/text';
 import type { Domain } from '@/lib/content/taxonomy';
 import { explainDomain } from '@/lib/domain/coach/explain-domain';
-import { generateValidReply } from '@/lib/state/commands/coach-model';
+import { generateValidReply } from '@/lib/services/explainer/model-requests';
 import { useServices } from '@/lib/state/context';
 import { useCoachContext } from '@/lib/state/use-coach-context';
 import { useModelAvailable } from '@/lib/state/use-model-available';

@@ -3,7 +3,7 @@ import { ACTIONS } from '@/lib/content/actions/action-library';
 import { CHECK_TYPES, DOMAINS } from '@/lib/content/taxonomy';
 import { SCREEN_STEP_KEYS, type ScreenStepKey } from '@/lib/domain/coach/coach-types';
 import { isOneOf } from '@/lib/domain/collections';
-import { INPUT_STEP_LABELS, type InputStep } from '@/lib/domain/explanations/domain-text';
+import { getInputStepLabel, type InputStep } from '@/lib/domain/input-steps';
 import { getCheckRestriction, isActionAllowed } from '@/lib/domain/safety/eligibility';
 import type { UserStatus } from '@/lib/domain/user-status';
 
@@ -24,9 +24,8 @@ const SCREEN_STEPS: Record<ScreenStepKey, NextStep> = {
 };
 
 function getInputNextStep(step: InputStep, { records }: UserStatus): NextStep {
-  const isConnected = step === 'health' && records.settings.healthConnection === 'connected';
   return {
-    label: isConnected ? 'Check your health data' : INPUT_STEP_LABELS[step],
+    label: getInputStepLabel(step, records.settings.healthConnection),
     path: getInputStepPath(step),
   };
 }

@@ -12,7 +12,7 @@ import { HealthChangeCard } from '@/components/trends/health-change-card';
 import { ListCard } from '@/components/ui/list-card';
 import { CHECK_LABELS } from '@/lib/content/labels';
 import { parseLocalDate } from '@/lib/domain/calendar';
-import { findCurrentCheckIn, isCheckInDue } from '@/lib/domain/checks/assessment';
+import { findCurrentCheckIn, isCheckInDue } from '@/lib/domain/check-in';
 import { listDueChecks } from '@/lib/domain/checks/check-rules';
 import { capitalizeText, formatList } from '@/lib/domain/format';
 import { useAppState, useUser } from '@/lib/state/context';

@@ -4,7 +4,8 @@ import Compass from 'lucide-react-native/icons/compass';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '@/components/ui/list-card';
-import { findNextAssessmentStep, isCheckInDue } from '@/lib/domain/checks/assessment';
+import { isCheckInDue } from '@/lib/domain/check-in';
+import { findNextAssessmentStep } from '@/lib/domain/checks/assessment';
 import { useUser } from '@/lib/state/context';
 
 /** The one banner above Home's answers: a due check-in, or else the unfinished first assessment. */

@@ -4,8 +4,8 @@ import { navigateToDomain } from '@/components/abilities/domain-card';
 import { DOMAIN_ICONS } from '@/components/icons';
 import { ListCard } from '@/components/ui/list-card';
 import { Section } from '@/components/ui/section';
+import { getActionDomain } from '@/lib/content/actions/action-library';
 import { DOMAIN_LABELS } from '@/lib/content/labels';
-import { getActionDomain } from '@/lib/domain/actions/rank-actions';
 import { describePriority } from '@/lib/domain/explanations/action-text';
 import { useUser } from '@/lib/state/context';
 

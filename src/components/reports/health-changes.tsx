@@ -5,12 +5,12 @@ import { METRIC_ICONS } from '@/components/icons';
 import { Card } from '@/components/ui/card';
 import { CardHeader } from '@/components/ui/card-header';
 import { Notice } from '@/components/ui/notice';
-import { parseLocalDate } from '@/lib/domain/calendar';
+import { isDateInRange, parseLocalDate } from '@/lib/domain/calendar';
 import { formatNumber } from '@/lib/domain/format';
 import type { PeriodReport } from '@/lib/domain/reports/period-report';
-import { isDateInRange } from '@/lib/domain/reports/report-period';
 import { formatComparisonCaption } from '@/lib/domain/reports/report-text';
-import { describeHealthChange, detectHealthChanges } from '@/lib/domain/trends/detect-changes';
+import { describeHealthChange } from '@/lib/domain/trends/change-text';
+import { detectHealthChanges } from '@/lib/domain/trends/detect-changes';
 import { useAppState, useUser } from '@/lib/state/context';
 
 import { MetricTiles } from './metric-tiles';

@@ -5,7 +5,7 @@ import { InputStepButton } from '@/components/abilities/input-step-button';
 import { SafetyBanner } from '@/components/safety/safety-banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { listMissingSteps } from '@/lib/domain/explanations/trajectory-text';
+import { listMissingSteps } from '@/lib/domain/input-steps';
 import { useUser } from '@/lib/state/context';
 
 /** Shown while no goal has enough data for a projection. */

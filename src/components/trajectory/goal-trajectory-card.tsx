@@ -17,14 +17,10 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { DOMAIN_LABELS, LOCKED_LABEL, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
 import type { Goal } from '@/lib/domain/entities';
-import {
-  describeStatusReason,
-  formatAgeLabel,
-  listMissingDomains,
-  listMissingSteps,
-} from '@/lib/domain/explanations/trajectory-text';
+import { describeStatusReason, formatAgeLabel } from '@/lib/domain/explanations/trajectory-text';
 import { formatList } from '@/lib/domain/format';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
+import { listMissingDomains, listMissingSteps } from '@/lib/domain/input-steps';
 import type { GoalProjection, GoalTrajectory } from '@/lib/domain/scoring/evaluation';
 import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
 import { useAppState, useUser } from '@/lib/state/context';

@@ -8,12 +8,8 @@ import { CardHeader } from '@/components/ui/card-header';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { HEALTH_METRICS, type HealthMetric } from '@/lib/content/taxonomy';
-import {
-  compareHealthMetric,
-  describeHealthComparison,
-  formatHealthChangeTitle,
-  type HealthChange,
-} from '@/lib/domain/trends/detect-changes';
+import { describeHealthComparison, formatHealthChangeTitle } from '@/lib/domain/trends/change-text';
+import { compareHealthMetric, type HealthChange } from '@/lib/domain/trends/detect-changes';
 import { useAppState, useUser } from '@/lib/state/context';
 
 import { getChangeIcon } from './change-icon';

@@ -2,10 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListCard } from '@/components/ui/list-card';
-import {
-  describeHealthComparison,
-  formatHealthChangeTitle,
-} from '@/lib/domain/trends/detect-changes';
+import { describeHealthComparison, formatHealthChangeTitle } from '@/lib/domain/trends/change-text';
 import { useUser } from '@/lib/state/context';
 
 import { getChangeIcon } from './change-icon';

@@ -1,3 +1,4 @@
+import { getActionGroupKey } from './actions/action-definition';
 import { ACTIONS } from './actions/action-library';
 import { BEHAVIOR_CHANGES } from './behavior-changes';
 import { SOURCES } from './sources';
@@ -9,7 +10,7 @@ describe.each(Object.entries(BEHAVIOR_CHANGES))('behavior change %s', (_, change
 
   it('names actions of its own domain', () => {
     const groupKeys = ACTIONS.filter(({ domains }) => domains[0] === change.domain).map(
-      (action) => action.progressionKey ?? action.key,
+      getActionGroupKey,
     );
     expect(groupKeys).toEqual(expect.arrayContaining(change.actionGroupKeys));
   });

@@ -30,7 +30,7 @@ export interface BehaviorChange {
   studyAges?: { min: number; max?: number };
   /** A user whose input reaches `minValue` gains nothing, for the reason in `message`. */
   existingHabit?: { metric: NormMetric; minValue: number; message: string };
-  /** The weekly actions that practice it: a `progressionKey`, or the key of an action without one. */
+  /** The weekly actions that practice it, as results of `getActionGroupKey`. */
   actionGroupKeys: string[];
   /** Claims no more than the study of `sourceKey`. */
   finding: string;

@@ -1,7 +1,7 @@
 import { DOMAINS, INDEX_AREAS } from '@/lib/content/taxonomy';
 import { getWeekStart } from '@/lib/domain/calendar';
 import type { DomainScore } from '@/lib/domain/entities';
-import { findReasonInput } from '@/lib/domain/explanations/domain-text';
+import { findReasonInput } from '@/lib/domain/scoring/domain-scores';
 import type { Evaluation } from '@/lib/domain/scoring/evaluation';
 
 import type { Database } from './database';

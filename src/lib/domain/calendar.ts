@@ -16,6 +16,8 @@ export interface DateRange {
   end?: LocalDate;
 }
 
+export type BoundedDateRange = Required<DateRange>;
+
 /** 0 is Monday and 6 is Sunday. */
 export const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6] as const;
 export type WeekdayIndex = (typeof WEEKDAY_INDEXES)[number];
@@ -71,4 +73,8 @@ export type DayPeriod = 'morning' | 'afternoon' | 'evening';
 export function getDayPeriod(date: Date): DayPeriod {
   if (date.getHours() < 12) return 'morning';
   return date.getHours() < 18 ? 'afternoon' : 'evening';
+}
+
+export function isDateInRange(date: LocalDate, { start, end }: BoundedDateRange): boolean {
+  return date >= start && date < end;
 }

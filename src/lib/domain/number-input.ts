@@ -36,7 +36,3 @@ export function parseNumberInput(text: string, rule: NumberRule): ParseResult<nu
   const unit = rule.unit ? ` ${rule.unit}` : '';
   return { ok: false, message: `Enter a ${noun} from ${rule.min} to ${rule.max}${unit}.` };
 }
-
-export function clampNumber(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}

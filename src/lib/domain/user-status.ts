@@ -1,4 +1,5 @@
 import { getWeekStart, type LocalDate } from './calendar';
+import type { WeeklyAction } from './entities';
 import { type Eligibility, getEligibility } from './safety/eligibility';
 import { getSafetyStatus, type SafetyStatus } from './safety/safety-status';
 import { evaluateUser } from './scoring/evaluate-user';
@@ -19,4 +20,9 @@ export function getUserStatus(records: UserRecords, now: Date): UserStatus {
   const safety = getSafetyStatus(records, now);
   const eligibility = getEligibility(records, evaluation, safety);
   return { weekStart: getWeekStart(now), records, evaluation, safety, eligibility };
+}
+
+export interface UserState extends UserStatus {
+  /** The actions that the user sees this week, by rank. */
+  actions: WeeklyAction[];
 }

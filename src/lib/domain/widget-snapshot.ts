@@ -1,9 +1,8 @@
 import type { PaletteKey } from '@/lib/content/taxonomy';
 
 import type { LocalDate, WeekdayIndex } from './calendar';
-import { isCheckInDue } from './checks/assessment';
-import type { WeeklyAction } from './entities';
-import type { UserStatus } from './user-status';
+import { isCheckInDue } from './check-in';
+import type { UserState } from './user-status';
 
 export interface WidgetWeek {
   weekStart: LocalDate;
@@ -21,10 +20,8 @@ export interface WidgetSnapshot {
   week: WidgetWeek | null;
 }
 
-type WidgetUser = UserStatus & { actions: readonly WeeklyAction[] };
-
 /** Uses the first action that is not done, or rank 1 once all are done. */
-function getWidgetWeek(user: WidgetUser): WidgetWeek | null {
+function getWidgetWeek(user: UserState): WidgetWeek | null {
   const action = user.actions.find(({ state }) => state !== 'done') ?? user.actions[0];
   if (!action || user.safety.isPaused) return null;
   return {
@@ -37,6 +34,6 @@ function getWidgetWeek(user: WidgetUser): WidgetWeek | null {
 }
 
 /** `user` is null until setup is complete. */
-export function getWidgetSnapshot(paletteKey: PaletteKey, user: WidgetUser | null): WidgetSnapshot {
+export function getWidgetSnapshot(paletteKey: PaletteKey, user: UserState | null): WidgetSnapshot {
   return { paletteKey, isSetupComplete: user !== null, week: user && getWidgetWeek(user) };
 }

@@ -17,13 +17,8 @@ import {
   toLocalDate,
 } from '@/lib/domain/calendar';
 import { createRecord } from '@/lib/domain/collections';
-import type { Entitlement, Goal, Settings, UserProfile, WeeklyAction } from '@/lib/domain/entities';
-import { getUserStatus, type UserStatus } from '@/lib/domain/user-status';
-
-export interface UserState extends UserStatus {
-  /** The actions that the user sees this week, by rank. */
-  actions: WeeklyAction[];
-}
+import type { Entitlement, Goal, Settings, UserProfile } from '@/lib/domain/entities';
+import { getUserStatus, type UserState } from '@/lib/domain/user-status';
 
 export interface AppState {
   today: LocalDate;

@@ -2,9 +2,9 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 import { getWeekdayIndex, parseLocalDate, type WeekdayIndex } from '@/lib/domain/calendar';
+import type { UserState } from '@/lib/domain/user-status';
 import type { Services } from '@/lib/services/services';
 
-import type { UserState } from './app-state';
 import { getUserState, type Runtime, type StoreState } from './runtime';
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -4,18 +4,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Database, initializeDatabase } from '@/lib/db/database';
 import { FREE_ENTITLEMENT } from '@/lib/domain/access';
 import type { Entitlement } from '@/lib/domain/entities';
+import type { UserState } from '@/lib/domain/user-status';
 import {
   tryReadEntitlement,
   tryWriteEntitlement,
 } from '@/lib/services/entitlement/entitlement-store';
 import type { Services } from '@/lib/services/services';
 
-import {
-  type AppState,
-  recomputeAppState,
-  type TransactionContext,
-  type UserState,
-} from './app-state';
+import { type AppState, recomputeAppState, type TransactionContext } from './app-state';
 
 export interface StoreState extends AppState {
   /** Increases with each committed command. History queries reload when it changes. */

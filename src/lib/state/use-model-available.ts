@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
-import { isModelAvailable } from './commands/coach-model';
+import { isModelAvailable } from '@/lib/services/explainer/model-requests';
+
 import { useServices } from './context';
 
 /** Checks again on each foreground, because the model is turned on and off in system settings. */

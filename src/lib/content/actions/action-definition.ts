@@ -28,3 +28,12 @@ export interface ActionDefinition {
   benefit: string;
   sourceKey: string;
 }
+
+export function isExercise(action: ActionDefinition): boolean {
+  return action.safetyLevel !== 'nonExercise';
+}
+
+/** Returns the key that all levels of one progression share, or `key` for an action without levels. */
+export function getActionGroupKey(action: ActionDefinition): string {
+  return action.progressionKey ?? action.key;
+}

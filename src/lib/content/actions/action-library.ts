@@ -1,3 +1,5 @@
+import type { Domain } from '@/lib/content/taxonomy';
+
 import type { ActionDefinition } from './action-definition';
 import balance from './balance.json';
 import connection from './connection.json';
@@ -29,4 +31,8 @@ export function getAction(actionKey: string): ActionDefinition {
   const action = actionsByKey.get(actionKey);
   if (!action) throw new RangeError(`actionKey "${actionKey}" is not in the action library`);
   return action;
+}
+
+export function getActionDomain(actionKey: string): Domain {
+  return getAction(actionKey).domains[0];
 }

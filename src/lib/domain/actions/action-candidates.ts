@@ -1,8 +1,13 @@
-import { type ActionDefinition, DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
+import {
+  type ActionDefinition,
+  DOCTOR_ACTION_KEY,
+  getActionGroupKey,
+  isExercise,
+} from '@/lib/content/actions/action-definition';
 import { ACTIONS, getAction } from '@/lib/content/actions/action-library';
 import type { Domain } from '@/lib/content/taxonomy';
 import { compareLocalDates } from '@/lib/domain/calendar';
-import { isActionAllowed, isExercise } from '@/lib/domain/safety/eligibility';
+import { isActionAllowed } from '@/lib/domain/safety/eligibility';
 import type { UserStatus } from '@/lib/domain/user-status';
 
 import { listPastActions, listPastLeadActions } from './action-history';
@@ -49,11 +54,6 @@ function filterByLevel(
   );
 }
 
-/** The levels of one progression share their position in the rotation. */
-function getRotationKey(action: ActionDefinition): string {
-  return action.progressionKey ?? action.key;
-}
-
 /**
  * Lists the allowed actions of `domain` that fit the user's level, best first. A level swap that the
  * user asked for leads. Exercise alternates with one-time prevention tasks. The least recently
@@ -67,10 +67,10 @@ export function listActionCandidates(
   const lastOfferedWeeks = new Map<string, string>();
   const levelSwapKeys = new Set<string>();
   for (const { actionKey, weekStart, declineReason } of user.records.weeklyActions) {
-    const rotationKey = getRotationKey(getAction(actionKey));
-    if (weekStart < user.weekStart) lastOfferedWeeks.set(rotationKey, weekStart);
+    const groupKey = getActionGroupKey(getAction(actionKey));
+    if (weekStart < user.weekStart) lastOfferedWeeks.set(groupKey, weekStart);
     else if (declineReason === 'tooHard' || declineReason === 'tooEasy')
-      levelSwapKeys.add(rotationKey);
+      levelSwapKeys.add(groupKey);
   }
   const previousActions = [
     listPastLeadActions(user).at(-1),
@@ -81,11 +81,11 @@ export function listActionCandidates(
   const followsExercise = previousActions.every((action) => action && isExercise(action));
 
   const getPriority = (action: ActionDefinition): number => {
-    if (levelSwapKeys.has(getRotationKey(action))) return 2;
+    if (levelSwapKeys.has(getActionGroupKey(action))) return 2;
     return Number(followsExercise ? action.repeatIntervalWeeks !== null : isExercise(action));
   };
   const getLastOfferedWeek = (action: ActionDefinition): string =>
-    lastOfferedWeeks.get(getRotationKey(action)) ?? '';
+    lastOfferedWeeks.get(getActionGroupKey(action)) ?? '';
 
   const allowedActions = ACTIONS.filter(
     (action) =>

@@ -1,8 +1,11 @@
-import { type ActionDefinition, DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
+import {
+  type ActionDefinition,
+  DOCTOR_ACTION_KEY,
+  isExercise,
+} from '@/lib/content/actions/action-definition';
 import { ACTIONS, getAction } from '@/lib/content/actions/action-library';
 import { addLocalDays } from '@/lib/domain/calendar';
 import type { WeeklyAction } from '@/lib/domain/entities';
-import { isExercise } from '@/lib/domain/safety/eligibility';
 import type { UserStatus } from '@/lib/domain/user-status';
 
 /** Whole weeks after the week of the decline, so the exclusion lasts at least 28 days. */

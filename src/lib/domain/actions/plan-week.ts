@@ -1,11 +1,11 @@
-import { getAction } from '@/lib/content/actions/action-library';
+import { isExercise } from '@/lib/content/actions/action-definition';
+import { getAction, getActionDomain } from '@/lib/content/actions/action-library';
 import type { WeeklyAction } from '@/lib/domain/entities';
-import { isExercise } from '@/lib/domain/safety/eligibility';
 import type { UserStatus } from '@/lib/domain/user-status';
 
+import { isStarted } from './action-log';
 import { findBenefitingGoalId } from './domain-ranking';
-import { isStarted } from './progression';
-import { getActionDomain, rankActions, type RankingOptions } from './rank-actions';
+import { rankActions, type RankingOptions } from './rank-actions';
 
 export interface WeekPlan {
   /** The actions that the user sees, by rank. */

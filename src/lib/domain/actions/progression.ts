@@ -3,6 +3,8 @@ import type { WeeklyAction } from '@/lib/domain/entities';
 import { MIN_ON_TRACK_SCORE, MIN_STRONG_SCORE } from '@/lib/domain/scoring/projection';
 import { LOW_FUNCTION_MAX_SCORE } from '@/lib/domain/scoring/score-measurement';
 
+import { isStarted } from './action-log';
+
 const WEEKS_PER_LEVEL_CHANGE = 2;
 
 function getLevel({ actionKey }: WeeklyAction): number {
@@ -12,10 +14,6 @@ function getLevel({ actionKey }: WeeklyAction): number {
 function getStartingLevel(domainScore: number): number {
   if (domainScore >= MIN_STRONG_SCORE) return 3;
   return domainScore > LOW_FUNCTION_MAX_SCORE ? 2 : 1;
-}
-
-export function isStarted(action: WeeklyAction): boolean {
-  return action.state === 'done' || action.loggedWeekdays.length > 0;
 }
 
 /**

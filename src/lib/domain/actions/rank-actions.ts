@@ -1,5 +1,5 @@
 import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
-import { getAction } from '@/lib/content/actions/action-library';
+import { getAction, getActionDomain } from '@/lib/content/actions/action-library';
 import type { Domain } from '@/lib/content/taxonomy';
 import { isActionAllowed } from '@/lib/domain/safety/eligibility';
 import { findFallRisk } from '@/lib/domain/safety/fall-risk';
@@ -11,8 +11,8 @@ import {
   getDeclinedActionKeys,
   listPastLeadActions,
 } from './action-history';
+import { isStarted } from './action-log';
 import { rankDomains, rotateDomains } from './domain-ranking';
-import { isStarted } from './progression';
 
 export const MAX_ACTION_COUNT = 3;
 
@@ -21,10 +21,6 @@ export interface RankingOptions {
   actionCount: number;
   /** Also replace this week's allowed actions that the user has not started. */
   shouldRerank: boolean;
-}
-
-export function getActionDomain(actionKey: string): Domain {
-  return getAction(actionKey).domains[0];
 }
 
 function orderDomains(user: UserStatus, actionCount: number): Domain[] {

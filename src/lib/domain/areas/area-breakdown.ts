@@ -2,17 +2,16 @@ import { INDEX_AREA_DEFINITIONS } from '@/lib/content/index-areas';
 import { DOMAIN_LABELS, METRIC_LABELS } from '@/lib/content/labels';
 import type { IndexArea } from '@/lib/content/taxonomy';
 import { type LocalDate, parseLocalDate } from '@/lib/domain/calendar';
+import { describeDomain, describeInput } from '@/lib/domain/explanations/domain-text';
+import { formatCount } from '@/lib/domain/format';
+import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
 import {
-  describeDomain,
-  describeInput,
   getDomainInputStep,
   getInputStep,
   INPUT_STEP_LABELS,
   type InputStep,
-} from '@/lib/domain/explanations/domain-text';
-import { listMissingSteps } from '@/lib/domain/explanations/trajectory-text';
-import { formatCount } from '@/lib/domain/format';
-import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
+  listMissingSteps,
+} from '@/lib/domain/input-steps';
 import { countRecentFalls } from '@/lib/domain/scoring/index-scores';
 import type { UserStatus } from '@/lib/domain/user-status';
 

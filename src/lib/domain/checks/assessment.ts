@@ -1,24 +1,10 @@
-import { ASSESSMENT_STEPS, type AssessmentStep, type CheckIn } from '@/lib/domain/entities';
+import { ASSESSMENT_STEPS, type AssessmentStep } from '@/lib/domain/entities';
 import { getCheckRestriction } from '@/lib/domain/safety/eligibility';
 import type { UserStatus } from '@/lib/domain/user-status';
 
 export type AssessmentStepState = 'done' | 'skipped' | 'closed' | 'pending';
 
 type AssessmentInput = Pick<UserStatus, 'records' | 'safety'>;
-
-export function findCurrentCheckIn({
-  records,
-  weekStart,
-}: Pick<UserStatus, 'records' | 'weekStart'>): CheckIn | undefined {
-  return records.checkIns.find((checkIn) => checkIn.weekStart === weekStart);
-}
-
-/** The first check-in is a step of the open assessment, so it is not due by itself. */
-export function isCheckInDue(user: UserStatus): boolean {
-  const { settings, checkIns } = user.records;
-  const isPartOfAssessment = settings.assessmentCompletedAt === null && checkIns.length === 0;
-  return !isPartOfAssessment && !findCurrentCheckIn(user);
-}
 
 function isStepDone(step: AssessmentStep, { records }: AssessmentInput): boolean {
   if (step === 'limitations') return records.settings.limitations !== null;

@@ -4,7 +4,6 @@ import type { CheckResult } from '@/lib/domain/entities';
 import { roundToDecimals } from '@/lib/domain/format';
 import type { NumberRule } from '@/lib/domain/number-input';
 import { getCheckRestriction } from '@/lib/domain/safety/eligibility';
-import { getCheckValue } from '@/lib/domain/scoring/input-scores';
 import type { UserStatus } from '@/lib/domain/user-status';
 
 export const RETEST_INTERVAL_DAYS = 28;
@@ -53,4 +52,9 @@ export function listDueChecks(
       getCheckRestriction(type, records, safety) === null
     );
   });
+}
+
+/** Returns the scored value of `result`: for singleLeg, the better leg. */
+export function getCheckValue(result: Pick<CheckResult, 'value' | 'valueRight'>): number {
+  return Math.max(result.value, result.valueRight ?? 0);
 }

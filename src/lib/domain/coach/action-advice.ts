@@ -1,4 +1,8 @@
-import { type ActionDefinition, DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
+import {
+  type ActionDefinition,
+  DOCTOR_ACTION_KEY,
+  isExercise,
+} from '@/lib/content/actions/action-definition';
 import { getAction } from '@/lib/content/actions/action-library';
 import { SAFETY_TRIGGER_LABELS } from '@/lib/content/labels';
 import type { Domain } from '@/lib/content/taxonomy';
@@ -6,7 +10,7 @@ import { listActionCandidates } from '@/lib/domain/actions/action-candidates';
 import { getCooldownActionKeys, getDeclinedActionKeys } from '@/lib/domain/actions/action-history';
 import type { SafetyPause } from '@/lib/domain/entities';
 import { formatCount, formatDate, formatList } from '@/lib/domain/format';
-import { isActionAllowed, isExercise } from '@/lib/domain/safety/eligibility';
+import { isActionAllowed } from '@/lib/domain/safety/eligibility';
 
 import type { CoachAnswer, CoachContext, NextStepKey } from './coach-types';
 import { joinParagraphs, type OptionalText } from './message-text';

@@ -1,12 +1,9 @@
 import type { Domain, ProFeature } from '@/lib/content/taxonomy';
-import type { WeeklyAction } from '@/lib/domain/entities';
-import type { InputStep } from '@/lib/domain/explanations/domain-text';
-import type { UserStatus } from '@/lib/domain/user-status';
+import type { InputStep } from '@/lib/domain/input-steps';
+import type { UserState } from '@/lib/domain/user-status';
 
 /** The input of every answer template. */
-export interface CoachContext extends UserStatus {
-  /** The actions that the user sees this week, by rank. */
-  actions: WeeklyAction[];
+export interface CoachContext extends UserState {
   access: Record<ProFeature, boolean>;
   now: Date;
 }

@@ -1,6 +1,6 @@
 import type { CoachAnswer, CoachContext, CoachQuestion } from './coach-types';
+import { MEDICINE_PATTERN } from './medicine-pattern';
 import { joinParagraphs, normalizeText } from './message-text';
-import { MEDICINE_PATTERN } from './model-reply';
 import { QUESTIONS } from './question-library';
 import { SAFETY_TOPIC_QUESTIONS } from './questions/safety-questions';
 

@@ -1,11 +1,3 @@
-import { DOMAIN_LABELS } from '@/lib/content/labels';
-import { DOMAINS } from '@/lib/content/taxonomy';
-import { describeDomain } from '@/lib/domain/explanations/domain-text';
-import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
-
-import type { CoachContext } from './coach-types';
-import { describeGoalStatus } from './questions/goal-questions';
-
 export interface ModelInput {
   question: string;
   /** Sentences that the user's tier may see. A reply is validated against them. */
@@ -25,24 +17,4 @@ export const MODEL_INSTRUCTIONS = [
 /** JSON encoding keeps goal titles and typed text inside their strings. */
 export function formatModelPrompt({ facts, question }: ModelInput): string {
   return JSON.stringify({ facts, question });
-}
-
-/** Lists the facts that every tier may see: age, ability scores and each goal's headline status. */
-export function listUserFacts(context: CoachContext): string[] {
-  const {
-    evaluation,
-    records: { profile },
-  } = context;
-  const domainFacts = DOMAINS.map((domain) => {
-    const score = evaluation.domains[domain];
-    return score === null
-      ? `${DOMAIN_LABELS[domain]} has no score yet.`
-      : `${DOMAIN_LABELS[domain]} scores ${score} out of 100. ${describeDomain(domain, evaluation, profile)}`;
-  });
-  const goalFacts = evaluation.trajectories.map(({ goal, projection }) =>
-    projection
-      ? `As an estimate, your goal ${describeGoalStatus(goal, projection.headline, context)}`
-      : `Your goal “${getGoalTitle(goal, profile.units)}” needs more data.`,
-  );
-  return [`You are ${evaluation.age} years old.`, ...domainFacts, ...goalFacts];
 }

@@ -1,18 +1,11 @@
+import { isExercise } from '@/lib/content/actions/action-definition';
 import { ACTIONS } from '@/lib/content/actions/action-library';
-import { isExercise } from '@/lib/domain/safety/eligibility';
 
+import { MEDICINE_PATTERN } from './medicine-pattern';
 import { createWordPattern, normalizeText } from './message-text';
 
 const MIN_REPLY_LENGTH = 20;
 const MAX_REPLY_LENGTH = 700;
-
-export const MEDICINE_PATTERN = createWordPattern([
-  'medicines?|medications?|meds|drugs?|pills?|tablets?|capsules?|prescri\\w+|doses?|dosage|\\d*mg',
-  'supplements?|vitamins?|melatonin|magnesium|calcium|creatine|glucosamine|fish oil|cbd',
-  'aspirin|ibuprofen|advil|aleve|naproxen|tylenol|acetaminophen|paracetamol|pain ?(?:killer|reliever)s?',
-  'insulin|metformin|warfarin|gabapentin|blood thinners?|beta blockers?|antidepressants?|steroids?',
-  'anti inflammator\\w+|over the counter|\\w*statins?|\\w{3,}(?:pril|olol|sartan|dipine|azepam)',
-]);
 
 const FORBIDDEN_WORDING = createWordPattern([
   // A diagnosis, or reassurance in place of a doctor.
@@ -27,25 +20,27 @@ const SENTENCE_END = /[.!?]["”]?$/;
 /** Exercises and statuses, which a reply may name only when the facts name them. */
 const RESTRICTED_TERMS = [
   ...ACTIONS.filter(isExercise).map(({ title }) => `${normalizeText(title).replace(/s$/, '')}s?`),
-  ...[
-    'squats?',
-    'lunges?',
-    'planks?',
-    'push ?ups?',
-    'sit ?ups?',
-    'deadlifts?',
-    'dumbbells?',
-    'weights',
-  ],
-  ...[
-    'jog(?:ging)?',
-    'running|a run',
-    'sprint\\w*',
-    'jump\\w*',
-    'swim\\w*',
-    'cycling|bik(?:e|ing)',
-  ],
-  ...['hik(?:e|ing)', 'danc(?:e|ing)', 'yoga', 'pilates', 'stretch\\w*', 'gym', 'one (?:leg|foot)'],
+  'squats?',
+  'lunges?',
+  'planks?',
+  'push ?ups?',
+  'sit ?ups?',
+  'deadlifts?',
+  'dumbbells?',
+  'weights',
+  'jog(?:ging)?',
+  'running|a run',
+  'sprint\\w*',
+  'jump\\w*',
+  'swim\\w*',
+  'cycling|bik(?:e|ing)',
+  'hik(?:e|ing)',
+  'danc(?:e|ing)',
+  'yoga',
+  'pilates',
+  'stretch\\w*',
+  'gym',
+  'one (?:leg|foot)',
   '(?:a|daily|short|long|regular) walks?',
   'at risk',
   'on track',

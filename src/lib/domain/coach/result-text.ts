@@ -1,13 +1,10 @@
 import { METRIC_LABELS } from '@/lib/content/labels';
 import { CHECK_TYPES, type CheckType, type NormMetric } from '@/lib/content/taxonomy';
 import { isOneOf } from '@/lib/domain/collections';
-import {
-  describeInput,
-  getInputStep,
-  RANGE_POSITION_LABELS,
-} from '@/lib/domain/explanations/domain-text';
+import { describeInput, RANGE_POSITION_LABELS } from '@/lib/domain/explanations/domain-text';
 import { formatMetricRange } from '@/lib/domain/explanations/metric-text';
 import { formatCount } from '@/lib/domain/format';
+import { getInputStep } from '@/lib/domain/input-steps';
 import { type CheckRestriction, getCheckRestriction } from '@/lib/domain/safety/eligibility';
 import {
   getMetricSourceKey,

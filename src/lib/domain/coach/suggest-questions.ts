@@ -1,8 +1,8 @@
 import type { Domain } from '@/lib/content/taxonomy';
 import { listRecentActions } from '@/lib/domain/actions/action-history';
-import { isStarted } from '@/lib/domain/actions/progression';
+import { isStarted } from '@/lib/domain/actions/action-log';
 import { toLocalDate } from '@/lib/domain/calendar';
-import { findCurrentCheckIn } from '@/lib/domain/checks/assessment';
+import { findCurrentCheckIn } from '@/lib/domain/check-in';
 import { listDueChecks } from '@/lib/domain/checks/check-rules';
 import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import { hasPersistentLowMood } from '@/lib/domain/safety/low-mood';
@@ -10,9 +10,7 @@ import { detectHealthChanges } from '@/lib/domain/trends/detect-changes';
 
 import type { CoachContext, CoachQuestion } from './coach-types';
 import { getQuestionText, listQuestionTopics, QUESTIONS } from './question-library';
-import { listProjectedGoals } from './questions/goal-questions';
-import { listScoredResults } from './questions/progress-questions';
-import { listPainfulJoints } from './questions/safety-questions';
+import { listPainfulJoints, listProjectedGoals, listScoredResults } from './user-facts';
 
 const SUGGESTION_COUNT = 3;
 const MAX_LOW_SCORE = 39;

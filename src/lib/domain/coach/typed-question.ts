@@ -1,4 +1,5 @@
 import type { ParseResult } from '@/lib/domain/number-input';
+import { collapseWhitespace, countCodePoints } from '@/lib/domain/text-input';
 
 import { detectUrgentMessage } from './urgent-message';
 
@@ -6,8 +7,8 @@ export const MAX_QUESTION_LENGTH = 200;
 
 /** Collapses whitespace, then checks the length in code points. Urgent text is valid at any length. */
 export function parseQuestionText(text: string): ParseResult<string> {
-  const value = text.replace(/[\s\0]+/g, ' ').trim();
-  const length = Array.from(value).length;
+  const value = collapseWhitespace(text);
+  const length = countCodePoints(value);
   if (length === 0) return { ok: false, message: 'Type a question first.' };
   if (length <= MAX_QUESTION_LENGTH || detectUrgentMessage(value)) return { ok: true, value };
   return { ok: false, message: `Use up to ${MAX_QUESTION_LENGTH} characters. You have ${length}.` };

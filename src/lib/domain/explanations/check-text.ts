@@ -1,8 +1,7 @@
 import type { UnitSystem } from '@/lib/content/taxonomy';
-import { compareCheckResults } from '@/lib/domain/checks/check-rules';
+import { compareCheckResults, getCheckValue } from '@/lib/domain/checks/check-rules';
 import type { CheckResult } from '@/lib/domain/entities';
 import { capitalizeText, formatCount, formatDate } from '@/lib/domain/format';
-import { getCheckValue } from '@/lib/domain/scoring/input-scores';
 import { isBelowAbsoluteThreshold } from '@/lib/domain/scoring/score-measurement';
 import {
   type Demographics,

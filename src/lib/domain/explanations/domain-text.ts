@@ -1,16 +1,9 @@
-import { DOMAIN_DEFINITIONS } from '@/lib/content/domains';
 import { DOMAIN_LABELS } from '@/lib/content/labels';
-import {
-  CHECK_IN_METRICS,
-  CHECK_TYPES,
-  type CheckType,
-  type Domain,
-  DOMAINS,
-  type NormMetric,
-} from '@/lib/content/taxonomy';
-import { isOneOf } from '@/lib/domain/collections';
+import type { Domain, NormMetric } from '@/lib/content/taxonomy';
 import type { UserProfile } from '@/lib/domain/entities';
 import { formatCount } from '@/lib/domain/format';
+import { getDomainInputStep, INPUT_STEP_LABELS } from '@/lib/domain/input-steps';
+import { findReasonInput, listDomainsByScore } from '@/lib/domain/scoring/domain-scores';
 import type { DomainScores, Evaluation } from '@/lib/domain/scoring/evaluation';
 import {
   getRangePosition,
@@ -19,18 +12,6 @@ import {
 } from '@/lib/domain/scoring/typical-range';
 
 import { formatMetricValue } from './metric-text';
-
-/** Where the user supplies a metric. */
-export type InputStep = CheckType | 'checkIn' | 'health';
-
-export const INPUT_STEP_LABELS: Record<InputStep, string> = {
-  chairStand: 'Do the chair stand',
-  balance4: 'Do the balance check',
-  singleLeg: 'Do the single-leg stand',
-  grip: 'Enter your grip strength',
-  checkIn: 'Do your weekly check-in',
-  health: 'Connect health data',
-};
 
 export const RANGE_POSITION_LABELS: Record<RangePosition, string> = {
   below: 'below the typical range',
@@ -54,16 +35,6 @@ const INPUT_TEMPLATES: Record<Exclude<NormMetric, 'chairStand'>, (valueText: str
   flights: (valueText) => `You climb about ${valueText} a day.`,
 };
 
-export function getInputStep(metric: NormMetric): InputStep {
-  if (isOneOf(CHECK_TYPES, metric)) return metric;
-  return isOneOf(CHECK_IN_METRICS, metric) ? 'checkIn' : 'health';
-}
-
-/** Returns the step that would give `domain` a score. */
-export function getDomainInputStep(domain: Domain): InputStep {
-  return getInputStep(DOMAIN_DEFINITIONS[domain].inputs[0].metric);
-}
-
 /** Quotes one of the user's results in a sentence. */
 export function describeInput(
   metric: NormMetric,
@@ -75,18 +46,6 @@ export function describeInput(
     return INPUT_TEMPLATES[metric](formatMetricValue(metric, value, units));
   const position = getRangePosition(value, getTypicalRanges(metric, { age, sex }));
   return `${formatCount(value, 'chair stand')} is ${RANGE_POSITION_LABELS[position]}.`;
-}
-
-/** Returns the input of `domain` with the lowest score, or null when it has no data. */
-export function findReasonInput(
-  domain: Domain,
-  inputs: Evaluation['inputs'],
-): { metric: NormMetric; value: number } | null {
-  const scoredInputs = DOMAIN_DEFINITIONS[domain].inputs.flatMap(({ metric }) => {
-    const input = inputs[metric];
-    return input ? [{ metric, ...input }] : [];
-  });
-  return scoredInputs.sort((a, b) => a.score - b.score)[0] ?? null;
 }
 
 /** Returns the "why" line of a domain score, or the step that would produce a score. */
@@ -104,10 +63,8 @@ export function describeDomain(
 }
 
 export function describeStrongestDomain(domains: DomainScores): string {
-  const [strongest, runnerUp] = DOMAINS.filter((domain) => domains[domain] !== null).sort(
-    (a, b) => (domains[b] ?? 0) - (domains[a] ?? 0),
-  );
-  return strongest && runnerUp
+  const [strongest, secondStrongest] = listDomainsByScore(domains);
+  return strongest && secondStrongest
     ? `${DOMAIN_LABELS[strongest]} is your strongest`
     : 'Each check fills in a petal';
 }

@@ -1,13 +1,9 @@
 import { DOMAIN_LABELS } from '@/lib/content/labels';
 import type { Domain } from '@/lib/content/taxonomy';
-import type { Goal } from '@/lib/domain/entities';
 import { formatDate } from '@/lib/domain/format';
-import { getGoalWeights } from '@/lib/domain/goals/goal-rules';
 import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import type { SafetyStatus } from '@/lib/domain/safety/safety-status';
-import type { DomainScores, InputScores, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
-
-import { getDomainInputStep, type InputStep } from './domain-text';
+import type { InputScores, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
 
 export const ESTIMATE_NOTICE = 'An estimate, not a prediction';
 
@@ -42,20 +38,6 @@ export function describeStatusReason(
     case 'AtRisk':
       return `Needs attention if nothing changes. Start with your ${phrase}.`;
   }
-}
-
-/** Lists the goal's domains without data, by descending weight. */
-export function listMissingDomains(goal: Goal, domains: DomainScores): Domain[] {
-  return getGoalWeights(goal)
-    .filter(({ domain }) => domains[domain] === null)
-    .sort((a, b) => b.weight - a.weight)
-    .map(({ domain }) => domain);
-}
-
-/** Lists the steps that would fill the goal's domains without data. The optional health step is last. */
-export function listMissingSteps(goal: Goal, domains: DomainScores): InputStep[] {
-  const steps = new Set(listMissingDomains(goal, domains).map(getDomainInputStep));
-  return [...steps].sort((a, b) => Number(a === 'health') - Number(b === 'health'));
 }
 
 /** Returns the fall risk note that is shown beside any status, or null. */

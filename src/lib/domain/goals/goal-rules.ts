@@ -2,6 +2,7 @@ import { GOAL_PRESETS } from '@/lib/content/goal-presets';
 import { type Domain, DOMAINS, type GoalPresetKey, type UnitSystem } from '@/lib/content/taxonomy';
 import type { Goal } from '@/lib/domain/entities';
 import { assertValidNumber, type NumberRule, type ParseResult } from '@/lib/domain/number-input';
+import { collapseWhitespace, countCodePoints } from '@/lib/domain/text-input';
 
 export const MAX_GOAL_COUNT = 5;
 export const MAX_CUSTOM_DOMAIN_COUNT = 3;
@@ -55,14 +56,11 @@ export function parseGoalTitle(
   text: string,
   otherTitles: readonly string[] = [],
 ): ParseResult<string> {
-  const title = text
-    .normalize('NFC')
-    .replace(/[\s\0]+/g, ' ')
-    .trim();
+  const title = collapseWhitespace(text.normalize('NFC'));
   if (otherTitles.some((other) => other.toLowerCase() === title.toLowerCase())) {
     return { ok: false, message: 'You already have a goal with this name.' };
   }
-  const length = Array.from(title).length;
+  const length = countCodePoints(title);
   if (length >= MIN_TITLE_LENGTH && length <= MAX_TITLE_LENGTH) return { ok: true, value: title };
   return {
     ok: false,
@@ -73,7 +71,7 @@ export function parseGoalTitle(
 export function assertValidGoal(goal: GoalInput, age: number): void {
   assertValidNumber('targetAge', goal.targetAge, getTargetAgeRule(age));
   if (goal.presetKey !== null) return;
-  assertValidNumber('customTitle.length', Array.from(goal.customTitle ?? '').length, {
+  assertValidNumber('customTitle.length', countCodePoints(goal.customTitle ?? ''), {
     min: MIN_TITLE_LENGTH,
     max: MAX_TITLE_LENGTH,
     isInteger: true,

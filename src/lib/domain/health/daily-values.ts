@@ -1,10 +1,13 @@
 import { median } from 'simple-statistics';
 
 import type { HealthMetric } from '@/lib/content/taxonomy';
-import { type LocalDate, toLocalDate } from '@/lib/domain/calendar';
+import {
+  type BoundedDateRange,
+  isDateInRange,
+  type LocalDate,
+  toLocalDate,
+} from '@/lib/domain/calendar';
 import type { DailyHealthValue } from '@/lib/domain/entities';
-
-import type { BoundedDateRange } from './import-plan';
 
 export type DailyValue = Omit<DailyHealthValue, 'metric'>;
 
@@ -40,9 +43,9 @@ export function isPlausibleHealthValue({ metric, value }: DailyHealthValue): boo
 
 export function filterByDateRange(
   values: readonly DailyValue[],
-  { start, end }: BoundedDateRange,
+  range: BoundedDateRange,
 ): DailyValue[] {
-  return values.filter(({ dayDate }) => dayDate >= start && dayDate < end);
+  return values.filter(({ dayDate }) => isDateInRange(dayDate, range));
 }
 
 /** Returns one value for each date: `aggregate` of that date's `entries`. */

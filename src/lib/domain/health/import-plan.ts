@@ -1,7 +1,5 @@
 import type { HealthMetric } from '@/lib/content/taxonomy';
-import { addLocalDays, type DateRange, type LocalDate } from '@/lib/domain/calendar';
-
-export type BoundedDateRange = Required<DateRange>;
+import { addLocalDays, type BoundedDateRange, type LocalDate } from '@/lib/domain/calendar';
 
 /** The first and the last date on which `metric` has a stored value. */
 export interface StoredDateBounds {

@@ -1,7 +1,7 @@
 import type { WeeklyAction } from '@/lib/domain/entities';
 import { buildCheckIn, buildCheckResult, buildRecords, buildWeeklyAction } from '@test/builders';
 
-import { getCheckInDate, summarizeEffort } from './effort';
+import { summarizeEffort } from './effort';
 import { getReportPeriod } from './report-period';
 
 const WEEK = getReportPeriod('week', '2027-01-14');
@@ -66,14 +66,5 @@ describe('summarizeEffort', () => {
   it('does not count a check that the user was unable to do', () => {
     const records = buildRecords({ checkResults: [buildCheckResult({ unable: true, value: 0 })] });
     expect(summarizeEffort(records, WEEK).checkCount).toBe(0);
-  });
-});
-
-describe('getCheckInDate', () => {
-  it('stays in the stored week when the time zone moves submittedAt to Monday', () => {
-    const submittedAt = new Date('2027-01-11T03:00:00').getTime();
-    expect(getCheckInDate(buildCheckIn({ weekStart: '2027-01-04', submittedAt }))).toBe(
-      '2027-01-10',
-    );
   });
 });

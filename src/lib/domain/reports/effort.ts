@@ -1,21 +1,20 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { sum } from 'simple-statistics';
 
+import { getActionDomain } from '@/lib/content/actions/action-library';
 import { type Domain, DOMAINS } from '@/lib/content/taxonomy';
-import { getActionDomain } from '@/lib/domain/actions/rank-actions';
+import { listLoggedDates } from '@/lib/domain/actions/action-log';
 import {
   addLocalDays,
-  countDaysSince,
-  type DateRange,
+  type BoundedDateRange,
+  isDateInRange,
   type LocalDate,
   parseLocalDate,
   toLocalDate,
 } from '@/lib/domain/calendar';
-import type { CheckIn, WeeklyAction } from '@/lib/domain/entities';
-import { clampNumber } from '@/lib/domain/number-input';
+import { getCheckInDate } from '@/lib/domain/check-in';
+import type { WeeklyAction } from '@/lib/domain/entities';
 import type { UserRecords } from '@/lib/domain/user-records';
-
-import { isDateInRange } from './report-period';
 
 /** The domain of a logged action, or "measurement" for a check-in or an ability check. */
 export type EffortCategory = Domain | 'measurement';
@@ -49,16 +48,6 @@ export interface Effort {
 
 export type EffortRecords = Pick<UserRecords, 'weeklyActions' | 'checkIns' | 'checkResults'>;
 
-/** Returns the submission date, clamped to the stored week in case the time zone has changed. */
-export function getCheckInDate({ weekStart, submittedAt }: CheckIn): LocalDate {
-  const dayOffset = countDaysSince(parseLocalDate(weekStart), new Date(submittedAt));
-  return addLocalDays(weekStart, clampNumber(dayOffset, 0, 6));
-}
-
-function listLoggedDates({ weekStart, loggedWeekdays }: WeeklyAction): LocalDate[] {
-  return loggedWeekdays.map((weekday) => addLocalDays(weekStart, weekday));
-}
-
 /** A week can span two months, so a completion counts on its last logged date. */
 function getCompletionDate(action: WeeklyAction): LocalDate {
   return listLoggedDates(action).at(-1) ?? action.weekStart;
@@ -66,7 +55,7 @@ function getCompletionDate(action: WeeklyAction): LocalDate {
 
 function summarizeDomains(
   weeklyActions: readonly WeeklyAction[],
-  range: Required<DateRange>,
+  range: BoundedDateRange,
 ): DomainEffort[] {
   const weekStartRange = { start: addLocalDays(range.start, -6), end: range.end };
   const startedActions = weeklyActions
@@ -90,7 +79,7 @@ function summarizeDomains(
   }).sort((a, b) => b.loggedDates.length - a.loggedDates.length);
 }
 
-export function summarizeEffort(records: EffortRecords, range: Required<DateRange>): Effort {
+export function summarizeEffort(records: EffortRecords, range: BoundedDateRange): Effort {
   const domains = summarizeDomains(records.weeklyActions, range);
   const checkInDates = records.checkIns
     .map(getCheckInDate)

@@ -1,6 +1,6 @@
+import { isExercise } from '@/lib/content/actions/action-definition';
 import { getAction } from '@/lib/content/actions/action-library';
 import { planWeek } from '@/lib/domain/actions/plan-week';
-import { isExercise } from '@/lib/domain/safety/eligibility';
 import type { UserRecords } from '@/lib/domain/user-records';
 import { getUserStatus } from '@/lib/domain/user-status';
 import {

@@ -1,6 +1,7 @@
 import type { CheckType } from '@/lib/content/taxonomy';
 import { type LocalDate, parseLocalDate } from '@/lib/domain/calendar';
-import { findCurrentCheckIn, getAssessmentStepState } from '@/lib/domain/checks/assessment';
+import { findCurrentCheckIn } from '@/lib/domain/check-in';
+import { getAssessmentStepState } from '@/lib/domain/checks/assessment';
 import { listDueChecks } from '@/lib/domain/checks/check-rules';
 import type { WeeklyAction } from '@/lib/domain/entities';
 import type { UserStatus } from '@/lib/domain/user-status';

@@ -9,7 +9,8 @@ import {
   HEALTH_METRICS,
   type HealthMetric,
 } from '@/lib/content/taxonomy';
-import { type LocalDate, toLocalDate } from '@/lib/domain/calendar';
+import { isDateInRange, type LocalDate, toLocalDate } from '@/lib/domain/calendar';
+import { getCheckInDate } from '@/lib/domain/check-in';
 import type {
   CheckIn,
   CheckResult,
@@ -20,8 +21,8 @@ import type {
 import { isUsableHealthValue } from '@/lib/domain/scoring/input-scores';
 import type { UserRecords } from '@/lib/domain/user-records';
 
-import { type Effort, type EffortRecords, getCheckInDate, summarizeEffort } from './effort';
-import { getPreviousPeriod, isDateInRange, type ReportPeriod } from './report-period';
+import { type Effort, type EffortRecords, summarizeEffort } from './effort';
+import { getPreviousPeriod, type ReportPeriod } from './report-period';
 
 /** A health metric with fewer usable days in a period has no value for that period. */
 const MIN_HEALTH_DAY_COUNT = 3;

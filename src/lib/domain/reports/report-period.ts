@@ -5,7 +5,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import {
   addLocalDays,
-  type DateRange,
+  type BoundedDateRange,
   getWeekStart,
   type LocalDate,
   parseLocalDate,
@@ -16,7 +16,7 @@ import { formatDate } from '@/lib/domain/format';
 export type PeriodKind = 'week' | 'month';
 
 /** A week from Monday to Sunday, or a calendar month. */
-export interface ReportPeriod extends Required<DateRange> {
+export interface ReportPeriod extends BoundedDateRange {
   kind: PeriodKind;
 }
 
@@ -36,10 +36,6 @@ export function getPreviousPeriod({ kind, start }: ReportPeriod): ReportPeriod {
 
 export function getNextPeriod({ kind, end }: ReportPeriod): ReportPeriod {
   return getReportPeriod(kind, end);
-}
-
-export function isDateInRange(date: LocalDate, { start, end }: Required<DateRange>): boolean {
-  return date >= start && date < end;
 }
 
 /** Formats the dates of `period`: "Jan 11 to Jan 17", "January 2027". */

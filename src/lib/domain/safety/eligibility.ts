@@ -61,10 +61,6 @@ export function getEligibility(
   };
 }
 
-export function isExercise(action: ActionDefinition): boolean {
-  return action.safetyLevel !== 'nonExercise';
-}
-
 /** The one decision of whether any surface may offer `action`. */
 export function isActionAllowed(
   action: ActionDefinition,

@@ -1,3 +1,4 @@
+import { isExercise } from '@/lib/content/actions/action-definition';
 import { ACTIONS, getAction } from '@/lib/content/actions/action-library';
 import {
   BEHAVIOR_CHANGES,
@@ -5,12 +6,7 @@ import {
   type BehaviorEffect,
 } from '@/lib/content/behavior-changes';
 import { listRecentActions } from '@/lib/domain/actions/action-history';
-import {
-  getDomainInputStep,
-  getInputStep,
-  type InputStep,
-} from '@/lib/domain/explanations/domain-text';
-import { isExercise } from '@/lib/domain/safety/eligibility';
+import { getDomainInputStep, getInputStep, type InputStep } from '@/lib/domain/input-steps';
 import type { Evaluation } from '@/lib/domain/scoring/evaluation';
 import type { UserStatus } from '@/lib/domain/user-status';
 

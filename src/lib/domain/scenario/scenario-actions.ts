@@ -1,23 +1,22 @@
-import type { ActionDefinition } from '@/lib/content/actions/action-definition';
+import { type ActionDefinition, getActionGroupKey } from '@/lib/content/actions/action-definition';
 import { getAction } from '@/lib/content/actions/action-library';
 import { BEHAVIOR_CHANGES, type BehaviorChangeKey } from '@/lib/content/behavior-changes';
 import { listActionCandidates } from '@/lib/domain/actions/action-candidates';
 import { getDeclinedActionKeys } from '@/lib/domain/actions/action-history';
-import type { WeeklyAction } from '@/lib/domain/entities';
-import type { UserStatus } from '@/lib/domain/user-status';
+import type { UserState } from '@/lib/domain/user-status';
 
 export type ActionOffer =
   | { state: 'current' | 'selectable'; action: ActionDefinition }
   | { state: 'unavailable'; message: string };
 
 export function isActionOfChange(action: ActionDefinition, changeKey: BehaviorChangeKey): boolean {
-  return BEHAVIOR_CHANGES[changeKey].actionGroupKeys.includes(action.progressionKey ?? action.key);
+  return BEHAVIOR_CHANGES[changeKey].actionGroupKeys.includes(getActionGroupKey(action));
 }
 
 /** Finds the weekly action that starts a behavior change: allowed, undeclined and at the user's level. */
 export function getActionOffer(
   changeKey: BehaviorChangeKey,
-  user: UserStatus & { actions: readonly WeeklyAction[] },
+  user: UserState,
   hasThreeActions: boolean,
 ): ActionOffer {
   const currentAction = user.actions

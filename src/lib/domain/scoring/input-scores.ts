@@ -2,7 +2,8 @@ import { mean, median } from 'simple-statistics';
 
 import { CHECK_IN_METRICS, CHECK_TYPES, HEALTH_METRICS } from '@/lib/content/taxonomy';
 import { addLocalDays, type LocalDate, parseLocalDate } from '@/lib/domain/calendar';
-import type { CheckResult, DailyHealthValue } from '@/lib/domain/entities';
+import { getCheckValue } from '@/lib/domain/checks/check-rules';
+import type { DailyHealthValue } from '@/lib/domain/entities';
 import type { UserRecords } from '@/lib/domain/user-records';
 
 import type { InputScores } from './evaluation';
@@ -17,11 +18,6 @@ const MIN_SAMPLE_COUNT = 5;
 const MIN_DAILY_STEPS = 300;
 
 export type InputRecords = Pick<UserRecords, 'checkResults' | 'checkIns' | 'healthValues'>;
-
-/** Returns the scored value of `result`: for singleLeg, the better leg. */
-export function getCheckValue(result: Pick<CheckResult, 'value' | 'valueRight'>): number {
-  return Math.max(result.value, result.valueRight ?? 0);
-}
 
 /** A day under `MIN_DAILY_STEPS` means that the phone was not carried, so it counts as missing. */
 export function isUsableHealthValue({ metric, value }: DailyHealthValue): boolean {

@@ -1,7 +1,7 @@
 import type { GoalStatus } from '@/lib/content/taxonomy';
-import { clampNumber } from '@/lib/domain/number-input';
 
 import type { GoalProjection, TrajectoryPoint } from './evaluation';
+import { clampNumber } from './statistics';
 
 /** The age from which the decline formula counts decades. */
 export const DECLINE_START_AGE = 50;

@@ -2,10 +2,14 @@ import { mean, sum } from 'simple-statistics';
 
 import { type AgeBand, NORM_TABLES } from '@/lib/content/norms/norm-tables';
 import type { NormMetric, Sex } from '@/lib/content/taxonomy';
-import { clampNumber } from '@/lib/domain/number-input';
 
 import { findAgeBand, interpolateScoreByAge, selectSexGroups } from './age-bands';
-import { getNormalPercentile, interpolateLinear, INTERQUARTILE_RANGE_SD } from './statistics';
+import {
+  clampNumber,
+  getNormalPercentile,
+  interpolateLinear,
+  INTERQUARTILE_RANGE_SD,
+} from './statistics';
 
 export interface Measurement {
   metric: NormMetric;

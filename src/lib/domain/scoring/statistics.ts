@@ -37,3 +37,7 @@ export function getWeightedMean(items: readonly WeightedScore[]): number | null 
   if (items.length === 0) return null;
   return sum(items.map(({ score, weight }) => score * weight)) / sumWeights(items);
 }
+
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}

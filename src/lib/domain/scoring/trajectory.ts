@@ -1,12 +1,11 @@
 import type { Domain } from '@/lib/content/taxonomy';
 import type { Goal } from '@/lib/domain/entities';
 import { getGoalWeights } from '@/lib/domain/goals/goal-rules';
-import { clampNumber } from '@/lib/domain/number-input';
 
 import { scoreDomains } from './domain-scores';
 import type { DomainScores, GoalProjection, InputScores, TrajectoryPoint } from './evaluation';
 import { getNextDecadeAge, projectPoint } from './projection';
-import { getWeightedMean, sumWeights, type WeightedScore } from './statistics';
+import { clampNumber, getWeightedMean, sumWeights, type WeightedScore } from './statistics';
 
 export const TREND_LOOKBACK_DAYS = 28;
 const MAX_TREND = 5;

@@ -1,7 +1,8 @@
 import type { HealthMetric } from '@/lib/content/taxonomy';
 import { buildHealthValues } from '@test/builders';
 
-import { compareHealthMetric, describeHealthChange, detectHealthChanges } from './detect-changes';
+import { describeHealthChange } from './change-text';
+import { compareHealthMetric, detectHealthChanges } from './detect-changes';
 
 const TODAY = '2027-01-14';
 

@@ -1,6 +1,6 @@
 import { mean, sum, sumNthPowerDeviations } from 'simple-statistics';
 
-import { HEALTH_METRICS, type HealthMetric, type UnitSystem } from '@/lib/content/taxonomy';
+import { HEALTH_METRICS, type HealthMetric } from '@/lib/content/taxonomy';
 import {
   addLocalDays,
   getWeekdayIndex,
@@ -9,7 +9,6 @@ import {
   WEEKDAY_INDEXES,
 } from '@/lib/domain/calendar';
 import type { DailyHealthValue } from '@/lib/domain/entities';
-import { formatMetricNumber, formatMetricValue } from '@/lib/domain/explanations/metric-text';
 import { roundToDecimals } from '@/lib/domain/format';
 import { isUsableHealthValue } from '@/lib/domain/scoring/input-scores';
 
@@ -47,14 +46,6 @@ const MIN_T_STATISTIC = { stepDecline: 2.1, other: 3.5 };
 
 /** From most to least important. */
 const METRIC_PRIORITY: HealthMetric[] = ['walkSpeed', 'steps', 'restingHr', 'sleepMin', 'flights'];
-
-const SENTENCE_SUBJECTS: Record<HealthMetric, string> = {
-  steps: 'Your daily steps are',
-  walkSpeed: 'Your walking speed is',
-  sleepMin: 'Your time asleep is',
-  restingHr: 'Your resting heart rate is',
-  flights: 'Your stair climbing is',
-};
 
 /** Returns null when either window has usable values on less than 70% of its days. */
 function selectWindows(
@@ -155,22 +146,4 @@ export function detectHealthChanges(
       Number(a.isImprovement) - Number(b.isImprovement) ||
       METRIC_PRIORITY.indexOf(a.metric) - METRIC_PRIORITY.indexOf(b.metric),
   );
-}
-
-/** Formats a headline without numbers: "Your daily steps are down". */
-export function formatHealthChangeTitle({ metric, direction }: HealthChange): string {
-  return `${SENTENCE_SUBJECTS[metric]} ${direction}`;
-}
-
-export function describeHealthComparison(
-  { metric, recentValue, baselineValue }: HealthComparison,
-  units: UnitSystem,
-): string {
-  const recentText = formatMetricValue(metric, recentValue, units);
-  const baselineText = formatMetricNumber(metric, baselineValue, units);
-  return `You averaged ${recentText} in the last 2 weeks, compared with ${baselineText} before.`;
-}
-
-export function describeHealthChange(change: HealthChange, units: UnitSystem): string {
-  return `${formatHealthChangeTitle(change)}. ${describeHealthComparison(change, units)}`;
 }

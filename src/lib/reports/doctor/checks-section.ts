@@ -1,12 +1,12 @@
 import { CHECK_LABELS } from '@/lib/content/labels';
 import type { CheckType, UnitSystem } from '@/lib/content/taxonomy';
+import { getCheckValue } from '@/lib/domain/checks/check-rules';
 import type { CheckResult } from '@/lib/domain/entities';
 import { formatCheckValue } from '@/lib/domain/explanations/check-text';
 import { formatComparisonGroup, formatMetricRange } from '@/lib/domain/explanations/metric-text';
 import { formatDate } from '@/lib/domain/format';
 import type { SummaryCell, SummarySection } from '@/lib/domain/reports/doctor-summary-model';
 import type { CheckComparison } from '@/lib/domain/reports/period-report';
-import { getCheckValue } from '@/lib/domain/scoring/input-scores';
 import { TANDEM_STAGE_COUNT } from '@/lib/domain/scoring/score-measurement';
 import {
   type ComparisonGroup,

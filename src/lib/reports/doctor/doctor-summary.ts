@@ -6,6 +6,7 @@ import { formatDate } from '@/lib/domain/format';
 import type { DoctorSummary } from '@/lib/domain/reports/doctor-summary-model';
 import { listCheckComparisons } from '@/lib/domain/reports/period-report';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
+import { countCodePoints } from '@/lib/domain/text-input';
 import type { UserStatus } from '@/lib/domain/user-status';
 
 import { buildChecksSection } from './checks-section';
@@ -36,7 +37,7 @@ function normalizeField(text: string): string {
 
 /** Returns the message for `text` that exceeds the limit of `field`, else null. */
 export function getFieldError(field: keyof SummaryFields, text: string): string | null {
-  const { length } = Array.from(normalizeField(text));
+  const length = countCodePoints(normalizeField(text));
   const maxLength = MAX_FIELD_LENGTHS[field];
   return length > maxLength ? `Use up to ${maxLength} characters. You have ${length}.` : null;
 }

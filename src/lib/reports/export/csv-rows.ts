@@ -9,7 +9,8 @@ import {
 import { getSource } from '@/lib/content/sources';
 import { CHECK_IN_METRICS, SAFETY_TRIGGERS } from '@/lib/content/taxonomy';
 import type { TableRow } from '@/lib/db/all-rows';
-import { addLocalDays, type LocalDate, type Timestamp, WEEKDAY_NAMES } from '@/lib/domain/calendar';
+import { listLoggedDates } from '@/lib/domain/actions/action-log';
+import { type LocalDate, type Timestamp, WEEKDAY_NAMES } from '@/lib/domain/calendar';
 import type {
   CheckIn,
   CheckResult,
@@ -172,7 +173,7 @@ export function convertTrajectoryCell(
 
 export function convertWeeklyAction(action: WeeklyAction, goalTitle: string): CsvRow {
   const { weekStart, declineReason } = action;
-  const loggedDates = action.loggedWeekdays.map((weekday) => addLocalDays(weekStart, weekday));
+  const loggedDates = listLoggedDates(action);
   return {
     date: weekStart,
     item: getAction(action.actionKey).title,

@@ -1,7 +1,7 @@
 import { getAction } from '@/lib/content/actions/action-library';
 import { CHECK_IN_METRICS } from '@/lib/content/taxonomy';
 import type { AllRows } from '@/lib/db/all-rows';
-import { addLocalDays } from '@/lib/domain/calendar';
+import { listLoggedDates } from '@/lib/domain/actions/action-log';
 import { createRecord } from '@/lib/domain/collections';
 import type { UserProfile } from '@/lib/domain/entities';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
@@ -47,7 +47,7 @@ export function createJsonExport(rows: AllRows, profile: UserProfile, now: Date)
     weeklyActions: rows.weeklyActions.map(({ loggedWeekdays, ...action }) => ({
       ...action,
       title: getAction(action.actionKey).title,
-      loggedDates: loggedWeekdays.map((weekday) => addLocalDays(action.weekStart, weekday)),
+      loggedDates: listLoggedDates({ ...action, loggedWeekdays }),
     })),
     safetyPauses: rows.safetyPauses,
     coachMessages: rows.coachMessages,

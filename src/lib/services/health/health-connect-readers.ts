@@ -10,13 +10,12 @@ import {
 } from 'react-native-health-connect';
 
 import type { HealthMetric } from '@/lib/content/taxonomy';
-import { parseLocalDate } from '@/lib/domain/calendar';
+import { type BoundedDateRange, parseLocalDate } from '@/lib/domain/calendar';
 import {
   type DailyValue,
   estimateWalkingSpeeds,
   filterByDateRange,
 } from '@/lib/domain/health/daily-values';
-import type { BoundedDateRange } from '@/lib/domain/health/import-plan';
 import { subtractIntervals, type TimeInterval } from '@/lib/domain/health/sleep';
 
 import { readDailySleep } from './read-daily-sleep';

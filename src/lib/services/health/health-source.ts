@@ -1,6 +1,6 @@
 import type { HealthMetric } from '@/lib/content/taxonomy';
+import type { BoundedDateRange } from '@/lib/domain/calendar';
 import type { DailyValue } from '@/lib/domain/health/daily-values';
-import type { BoundedDateRange } from '@/lib/domain/health/import-plan';
 
 export type HealthAvailability = 'available' | 'updateRequired' | 'unavailable';
 

@@ -12,9 +12,8 @@ import {
 import { openURL } from 'expo-linking';
 
 import { HEALTH_METRICS } from '@/lib/content/taxonomy';
-import { parseLocalDate, toLocalDate } from '@/lib/domain/calendar';
+import { type BoundedDateRange, parseLocalDate, toLocalDate } from '@/lib/domain/calendar';
 import { type DailyValue, filterByDateRange } from '@/lib/domain/health/daily-values';
-import type { BoundedDateRange } from '@/lib/domain/health/import-plan';
 import type { TimeInterval } from '@/lib/domain/health/sleep';
 
 import type { HealthSource } from './health-source';

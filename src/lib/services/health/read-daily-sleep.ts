@@ -1,6 +1,5 @@
-import { addLocalDays } from '@/lib/domain/calendar';
+import { addLocalDays, type BoundedDateRange } from '@/lib/domain/calendar';
 import { type DailyValue, filterByDateRange } from '@/lib/domain/health/daily-values';
-import type { BoundedDateRange } from '@/lib/domain/health/import-plan';
 import { sumSleepMinutes, type TimeInterval } from '@/lib/domain/health/sleep';
 
 /** Reads one more day on each side of `range`, so that a night on its boundary is complete. */

@@ -1,6 +1,5 @@
-import { addLocalDays } from '@/lib/domain/calendar';
+import { addLocalDays, type BoundedDateRange } from '@/lib/domain/calendar';
 import type { DailyValue } from '@/lib/domain/health/daily-values';
-import type { BoundedDateRange } from '@/lib/domain/health/import-plan';
 
 export type RangeReader = (range: BoundedDateRange) => Promise<DailyValue[]>;
 

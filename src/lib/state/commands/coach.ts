@@ -10,15 +10,15 @@ import {
   matchQuestion,
   requiresTemplate,
 } from '@/lib/domain/coach/match-question';
-import { listUserFacts } from '@/lib/domain/coach/model-prompt';
 import { getQuestionText } from '@/lib/domain/coach/question-library';
 import { getRemainingMessageCount } from '@/lib/domain/coach/quota';
 import { truncateQuestionText } from '@/lib/domain/coach/typed-question';
-import { detectUrgentMessage, URGENT_ANSWERS } from '@/lib/domain/coach/urgent-message';
+import { URGENT_ANSWERS } from '@/lib/domain/coach/urgent-answers';
+import { detectUrgentMessage } from '@/lib/domain/coach/urgent-message';
+import { listUserFacts } from '@/lib/domain/coach/user-facts';
+import { generateValidReply } from '@/lib/services/explainer/model-requests';
 import type { AppState } from '@/lib/state/app-state';
 import { getUserState, runCommand, type Runtime } from '@/lib/state/runtime';
-
-import { generateValidReply } from './coach-model';
 
 /** A question with its answer, not yet stored. */
 export interface CoachExchange {

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { CHECK_LABELS } from '@/lib/content/labels';
 import { CHECK_TYPES } from '@/lib/content/taxonomy';
 import { isOneOf } from '@/lib/domain/collections';
-import { INPUT_STEP_LABELS } from '@/lib/domain/explanations/domain-text';
+import { INPUT_STEP_LABELS } from '@/lib/domain/input-steps';
 import { getCheckRestriction } from '@/lib/domain/safety/eligibility';
 import { useUser } from '@/lib/state/context';
 

@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { CHECK_TYPES, type CheckType } from '@/lib/content/taxonomy';
 import { listLatestCheckResults } from '@/lib/db/repositories/check-results';
 import { isOneOf } from '@/lib/domain/collections';
-import { INPUT_STEP_LABELS } from '@/lib/domain/explanations/domain-text';
+import { INPUT_STEP_LABELS } from '@/lib/domain/input-steps';
 import { useHistoryQuery } from '@/lib/state/use-history-query';
 
 /** `flow` is set when the user arrives from saving a result: "check" or "assessment". */

@@ -1,6 +1,6 @@
+import { getActionDomain } from '@/lib/content/actions/action-library';
 import { STATUS_LABELS } from '@/lib/content/labels';
 import { CHECK_TYPES, type Domain } from '@/lib/content/taxonomy';
-import { getActionDomain } from '@/lib/domain/actions/rank-actions';
 import {
   answerDuringPause,
   answerWithExercise,
@@ -12,16 +12,11 @@ import {
 import type { CoachAnswer, CoachContext, CoachQuestion } from '@/lib/domain/coach/coach-types';
 import { joinParagraphs, type OptionalText } from '@/lib/domain/coach/message-text';
 import { answerMissingInput } from '@/lib/domain/coach/result-text';
+import { describeGoalStatus, listProjectedGoals } from '@/lib/domain/coach/user-facts';
 import { isOneOf } from '@/lib/domain/collections';
-import type { Goal } from '@/lib/domain/entities';
 import { formatOutlookHeadline, getOutlook } from '@/lib/domain/explanations/outlook';
-import {
-  DOMAIN_PHRASES,
-  getFallRiskNote,
-  listMissingSteps,
-} from '@/lib/domain/explanations/trajectory-text';
-import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
-import type { GoalProjection, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
+import { DOMAIN_PHRASES, getFallRiskNote } from '@/lib/domain/explanations/trajectory-text';
+import { listMissingSteps } from '@/lib/domain/input-steps';
 import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
 
 const STEP_METRICS = { checkIn: 'activityDays', health: 'steps' } as const;
@@ -30,25 +25,6 @@ const MOBILITY_FINDING: Finding = {
   text: 'What you do matters: in a large trial, people over 70 who took up walking, strength and balance work were more likely to stay mobile.',
   sourceKey: 'pahor_2014',
 };
-
-interface ProjectedGoal extends GoalProjection {
-  goal: Goal;
-}
-
-/** Lists the goals that have enough data, lowest headline score first. */
-export function listProjectedGoals({ evaluation }: CoachContext): ProjectedGoal[] {
-  return evaluation.trajectories
-    .flatMap(({ goal, projection }) => (projection ? { goal, ...projection } : []))
-    .sort((a, b) => a.headline.score - b.headline.score);
-}
-
-export function describeGoalStatus(
-  goal: Goal,
-  { status, age }: TrajectoryPoint,
-  { records }: CoachContext,
-): string {
-  return `“${getGoalTitle(goal, records.profile.units)}” is ${STATUS_LABELS[status]} at ${age}.`;
-}
 
 /** Asks for the first input that the Trajectory screen lists as missing. */
 function answerWithoutProjection(context: CoachContext): CoachAnswer {

@@ -4,11 +4,8 @@ import type { CoachAnswer, CoachContext } from '@/lib/domain/coach/coach-types';
 import { joinParagraphs } from '@/lib/domain/coach/message-text';
 import { quoteInput } from '@/lib/domain/coach/result-text';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
-import {
-  compareHealthMetric,
-  describeHealthChange,
-  detectHealthChanges,
-} from '@/lib/domain/trends/detect-changes';
+import { describeHealthChange } from '@/lib/domain/trends/change-text';
+import { compareHealthMetric, detectHealthChanges } from '@/lib/domain/trends/detect-changes';
 
 export function answerHealthChanges(context: CoachContext): CoachAnswer {
   const { access, records, now } = context;

@@ -1,11 +1,5 @@
 import { DOMAIN_DEFINITIONS } from '@/lib/content/domains';
-import {
-  CHECK_TYPES,
-  type CheckType,
-  type Domain,
-  DOMAINS,
-  type UnitSystem,
-} from '@/lib/content/taxonomy';
+import { CHECK_TYPES, type CheckType, type Domain, type UnitSystem } from '@/lib/content/taxonomy';
 import { addLocalDays, toLocalDate } from '@/lib/domain/calendar';
 import {
   type CheckChange,
@@ -23,10 +17,12 @@ import {
   CHECK_RESTRICTION_TEXTS,
   quoteInput,
 } from '@/lib/domain/coach/result-text';
+import { listScoredResults } from '@/lib/domain/coach/user-facts';
 import type { CheckResult } from '@/lib/domain/entities';
 import { formatCheckValue } from '@/lib/domain/explanations/check-text';
 import { formatDate, formatList } from '@/lib/domain/format';
 import { getCheckRestriction } from '@/lib/domain/safety/eligibility';
+import { listDomainsByScore } from '@/lib/domain/scoring/domain-scores';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
 
 import { answerHealthChanges } from './health-changes-answer';
@@ -44,15 +40,6 @@ const CHANGE_TEXTS: Record<CheckChange['direction'], string> = {
   unchanged: 'That counts as about the same, since results vary from day to day.',
   declined: 'That is a real drop, so it is worth telling your doctor.',
 };
-
-/** Lists the recent scored results of `type`, newest first. It is empty after an "unable" result. */
-export function listScoredResults(
-  type: CheckType,
-  { records, evaluation }: CoachContext,
-): CheckResult[] {
-  if (!evaluation.inputs[type]) return [];
-  return records.checkResults.filter((result) => result.type === type && !result.unable).reverse();
-}
 
 function formatRetestDate({ takenAt }: CheckResult): string {
   return formatDate(addLocalDays(toLocalDate(takenAt), RETEST_INTERVAL_DAYS), 'monthDay');
@@ -148,9 +135,7 @@ function answerRetest(context: CoachContext): CoachAnswer {
 
 function answerHighestDomain(context: CoachContext): CoachAnswer {
   const { domains, inputs } = context.evaluation;
-  const [domain] = DOMAINS.filter((key) => domains[key] !== null).sort(
-    (a, b) => (domains[b] ?? 0) - (domains[a] ?? 0),
-  );
+  const [domain] = listDomainsByScore(domains);
   if (!domain)
     return answerMissingInput(
       'activityDays',

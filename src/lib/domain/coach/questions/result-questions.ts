@@ -2,8 +2,8 @@ import { type Domain, DOMAINS, type NormMetric } from '@/lib/content/taxonomy';
 import type { CoachAnswer, CoachContext, CoachQuestion } from '@/lib/domain/coach/coach-types';
 import { joinParagraphs } from '@/lib/domain/coach/message-text';
 import { answerMissingInput, compareInput, quoteInput } from '@/lib/domain/coach/result-text';
-import { findReasonInput } from '@/lib/domain/explanations/domain-text';
 import { formatList } from '@/lib/domain/format';
+import { findReasonInput } from '@/lib/domain/scoring/domain-scores';
 import { isBelowAbsoluteThreshold } from '@/lib/domain/scoring/score-measurement';
 import { getMetricSourceKey } from '@/lib/domain/scoring/typical-range';
 

@@ -1,6 +1,6 @@
 import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
 import { getAction } from '@/lib/content/actions/action-library';
-import { type Joint, JOINTS, type SafetyLevel } from '@/lib/content/taxonomy';
+import type { SafetyLevel } from '@/lib/content/taxonomy';
 import {
   answerWithExercise,
   CLEARANCE_SOURCE_KEY,
@@ -15,9 +15,10 @@ import type {
   CoachQuestion,
   NextStepKey,
 } from '@/lib/domain/coach/coach-types';
+import { MEDICINE_PATTERN } from '@/lib/domain/coach/medicine-pattern';
 import { joinParagraphs, type OptionalText } from '@/lib/domain/coach/message-text';
-import { MEDICINE_PATTERN } from '@/lib/domain/coach/model-reply';
 import { quoteInput } from '@/lib/domain/coach/result-text';
+import { listPainfulJoints } from '@/lib/domain/coach/user-facts';
 import { formatList } from '@/lib/domain/format';
 import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import { hasPersistentLowMood } from '@/lib/domain/safety/low-mood';
@@ -31,10 +32,6 @@ const SAFETY_LEVEL_TEXTS: Record<SafetyLevel, string> = {
   moderate: 'Going by your checks and answers, I suggest exercise up to a moderate effort.',
   vigorous: 'Going by your checks and answers, every level of exercise here is open to you.',
 };
-
-export function listPainfulJoints({ eligibility }: CoachContext): Joint[] {
-  return JOINTS.filter((joint) => eligibility.limitations.includes(joint));
-}
 
 function createClearanceAnswer(
   nextStepKey: NextStepKey,

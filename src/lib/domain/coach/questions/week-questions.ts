@@ -1,10 +1,9 @@
 import type { ActionDefinition } from '@/lib/content/actions/action-definition';
-import { getAction } from '@/lib/content/actions/action-library';
+import { getAction, getActionDomain } from '@/lib/content/actions/action-library';
 import { listRecentActions } from '@/lib/domain/actions/action-history';
 import { rankDomains } from '@/lib/domain/actions/domain-ranking';
-import { getActionDomain } from '@/lib/domain/actions/rank-actions';
 import { countDaysSince, getWeekdayIndex } from '@/lib/domain/calendar';
-import { findCurrentCheckIn } from '@/lib/domain/checks/assessment';
+import { findCurrentCheckIn } from '@/lib/domain/check-in';
 import {
   answerDuringPause,
   CLEARANCE_SOURCE_KEY,
@@ -17,10 +16,10 @@ import { joinParagraphs } from '@/lib/domain/coach/message-text';
 import { quoteInput } from '@/lib/domain/coach/result-text';
 import type { WeeklyAction } from '@/lib/domain/entities';
 import { describeActionReason } from '@/lib/domain/explanations/action-text';
-import { findReasonInput } from '@/lib/domain/explanations/domain-text';
 import { DOMAIN_PHRASES } from '@/lib/domain/explanations/trajectory-text';
 import { formatCount } from '@/lib/domain/format';
 import { isActionAllowed } from '@/lib/domain/safety/eligibility';
+import { findReasonInput } from '@/lib/domain/scoring/domain-scores';
 
 const PLANNING_SOURCE_KEY = 'belanger_gravel_2013';
 const HABIT_LOOKBACK_WEEKS = 4;

@@ -4,8 +4,9 @@ import {
   type ModelInput,
 } from '@/lib/domain/coach/model-prompt';
 import { isValidModelReply } from '@/lib/domain/coach/model-reply';
-import type { ExplainerService } from '@/lib/services/explainer/explainer-service';
 import { applyTimeout } from '@/lib/services/timeout';
+
+import type { ExplainerService } from './explainer-service';
 
 export const MODEL_TIMEOUT_MS = 10_000;
 
