@@ -1,7 +1,7 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 
-import { RestoreButton } from '@/components/backup/restore-button';
+import { RestoreBackupButton } from '@/components/backup/restore-backup-button';
 import { TransferDiagram } from '@/components/backup/transfer-diagram';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
@@ -20,7 +20,7 @@ export default function RestoreScreen(): ReactNode {
     <Screen
       title="Welcome back"
       subtitle="Bring your goals and history to this phone."
-      footer={<RestoreButton label="Choose a backup file" />}
+      footer={<RestoreBackupButton label="Choose a backup file" />}
     >
       <TransferDiagram />
       <Card>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { getActionIcon } from '@/components/icons';
 import { ListCard } from '@/components/ui/list-card';
+import { navigateToAction } from '@/components/ui/navigation';
 import { Section } from '@/components/ui/section';
 import { getAction } from '@/lib/content/actions/action-library';
 import type { Domain } from '@/lib/content/taxonomy';
@@ -23,7 +23,7 @@ export function DomainActionSection({ domain }: { domain: Domain }): ReactNode {
         {...getActionIcon(action)}
         title={action.title}
         subtitle={formatActionSchedule(action)}
-        onPress={() => router.navigate(`/action/${action.key}`)}
+        onPress={() => navigateToAction(action.key)}
       />
     </Section>
   );

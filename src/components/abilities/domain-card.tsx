@@ -1,17 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DOMAIN_ICONS } from '@/components/icons';
+import { navigateToDomain } from '@/components/ui/navigation';
 import { DOMAIN_LABELS } from '@/lib/content/labels';
 import type { Domain } from '@/lib/content/taxonomy';
 import { describeDomain } from '@/lib/domain/explanations/domain-text';
 import { useUser } from '@/lib/state/context';
 
 import { ScoreCard } from './score-card';
-
-export function navigateToDomain(domain: Domain): void {
-  router.navigate(`/ability/${domain}`);
-}
 
 export function DomainCard({ domain }: { domain: Domain }): ReactNode {
   const { evaluation, records } = useUser();

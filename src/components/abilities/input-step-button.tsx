@@ -2,13 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
+import { getInputStepPath } from '@/components/ui/navigation';
 import { getInputStepLabel, type InputStep } from '@/lib/domain/input-steps';
 import { useAppState } from '@/lib/state/context';
-
-export function getInputStepPath(step: InputStep): string {
-  if (step === 'checkIn') return '/check-in';
-  return step === 'health' ? '/settings/health' : `/checks/${step}`;
-}
 
 /** Opens the screen where the user supplies a missing input. */
 export function InputStepButton({ step }: { step: InputStep }): ReactNode {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +6,7 @@ import { joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';
 import { CardHeader } from '@/components/ui/card-header';
 import { Column } from '@/components/ui/column';
+import { navigateToAction } from '@/components/ui/navigation';
 import { Row } from '@/components/ui/row';
 import { Touchable } from '@/components/ui/touchable';
 import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
@@ -37,7 +37,7 @@ export function ActionCard({ action }: { action: WeeklyAction }): ReactNode {
           <Touchable
             label={joinLabel(definition.title, subtitle)}
             accessibilityHint="Shows the steps"
-            onPress={() => router.navigate(`/action/${action.actionKey}`)}
+            onPress={() => navigateToAction(action.actionKey)}
           >
             <CardHeader {...icon} title={definition.title} subtitle={subtitle} />
           </Touchable>

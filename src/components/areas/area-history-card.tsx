@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { InputStepButton } from '@/components/abilities/input-step-button';
 import { HistoryChart } from '@/components/charts/history-chart';
+import { createHistoryPoint } from '@/components/charts/history-series';
 import type { ColoredIcon } from '@/components/icons';
 import { getChangeIcon } from '@/components/trends/change-icon';
 import { getGroupProps, joinLabel } from '@/components/ui/accessibility';
@@ -25,7 +26,6 @@ import {
   listMissingTermSteps,
 } from '@/lib/domain/areas/area-breakdown';
 import { getScoreAxisRange, getScoreChange } from '@/lib/domain/areas/area-history';
-import { parseLocalDate } from '@/lib/domain/calendar';
 import type { DomainScore } from '@/lib/domain/entities';
 import { formatNumber } from '@/lib/domain/format';
 import { useAppState, useUser } from '@/lib/state/context';
@@ -80,10 +80,7 @@ export function AreaHistoryCard({ area, history }: AreaHistoryCardProps): ReactN
         <HistoryChart
           name={label}
           color={icon.color}
-          points={history.map((row) => ({
-            time: parseLocalDate(row.weekStart).getTime(),
-            value: row.score,
-          }))}
+          points={history.map((row) => createHistoryPoint(row.weekStart, row.score))}
           valueRange={getScoreAxisRange(history)}
           formatValue={formatNumber}
           maxGapDays={7}

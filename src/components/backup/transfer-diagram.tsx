@@ -20,7 +20,7 @@ const NODES: (ColoredIcon & { label: string })[] = [
   { icon: Smartphone, color: 'walking', label: 'New\nphone' },
 ];
 
-/** Decoration, so it gives way at large text sizes. */
+/** Decorative, so it is omitted at large text sizes. */
 export function TransferDiagram(): ReactNode {
   const { isLargeText } = useTheme();
   if (isLargeText) return null;

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import type { ColoredIcon } from '@/components/icons';
 import { joinLabel } from '@/components/ui/accessibility';
-import { Chip } from '@/components/ui/chip';
 import { ListCard } from '@/components/ui/list-card';
 import { PRO_FEATURE_DESCRIPTIONS } from '@/lib/content/pro-features';
 import type { ProFeature } from '@/lib/content/taxonomy';
 import { useAppState } from '@/lib/state/context';
+
+import { ProChip } from './pro-chip';
 
 interface FeatureCardProps extends ColoredIcon {
   feature: ProFeature;
@@ -25,7 +25,7 @@ export function FeatureCard({ feature, path, ...cardProps }: FeatureCardProps): 
       {...cardProps}
       title={title}
       label={joinLabel(title, cardProps.subtitle, isLocked && 'Pro feature, locked')}
-      trailing={isLocked ? <Chip icon={Lock} label="Pro" /> : undefined}
+      trailing={isLocked ? <ProChip /> : undefined}
       onPress={() => router.navigate(path)}
     />
   );

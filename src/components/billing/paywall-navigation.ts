@@ -17,9 +17,13 @@ const FEATURE_PATHS: Record<ProFeature, string> = {
   unlimitedCoach: '/coach',
 };
 
+export function navigateToPaywall(feature: ProFeature): void {
+  router.navigate(`/paywall?feature=${feature}&origin=feature`);
+}
+
 /**
- * Takes a subscriber to `feature`. `navigateToPaywall` sets `origin`, and then the screen below needs
- * the feature. A deep link has no `origin`, and only Home or an unrelated screen below it.
+ * Leaves the paywall for `feature`. With the `origin` that `navigateToPaywall` sets, that is the
+ * previous screen. A deep link has no `origin`, so the route of `feature` opens instead.
  */
 export function navigateToUnlockedFeature(feature: ProFeature | undefined, origin?: string): void {
   if (feature && origin !== 'feature') router.dismissTo(FEATURE_PATHS[feature]);

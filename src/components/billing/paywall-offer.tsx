@@ -12,7 +12,7 @@ import { PaywallActions } from './paywall-actions';
 import { PaywallHero } from './paywall-hero';
 import { PlanPicker } from './plan-picker';
 import { RenewalTerms } from './renewal-terms';
-import { RestoreButton } from './restore-button';
+import { RestorePurchasesButton } from './restore-purchases-button';
 import { TierComparison } from './tier-comparison';
 
 export function PaywallOffer({ feature }: { feature: ProFeature | undefined }): ReactNode {
@@ -41,11 +41,11 @@ export function PaywallOffer({ feature }: { feature: ProFeature | undefined }): 
         onSelect={setPlanId}
       />
       {isLargeText && actions}
-      {isLargeText && <RestoreButton request={request} />}
+      {isLargeText && <RestorePurchasesButton request={request} />}
       <TierComparison />
       <RenewalTerms />
       <LegalLinks />
-      {!isLargeText && <RestoreButton request={request} />}
+      {!isLargeText && <RestorePurchasesButton request={request} />}
     </Screen>
   );
 }

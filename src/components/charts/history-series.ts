@@ -1,6 +1,6 @@
 import { chunk, mean } from 'simple-statistics';
 
-import type { Timestamp } from '@/lib/domain/calendar';
+import { type LocalDate, parseLocalDate, type Timestamp } from '@/lib/domain/calendar';
 
 export interface HistoryPoint {
   time: Timestamp;
@@ -11,6 +11,10 @@ export interface HistoryPoint {
 const MAX_PLOTTED_POINT_COUNT = 60;
 const MAX_MARKER_COUNT = 14;
 const MS_PER_DAY = 86_400_000;
+
+export function createHistoryPoint(date: LocalDate, value: number): HistoryPoint {
+  return { time: parseLocalDate(date).getTime(), value };
+}
 
 /** Splits ascending `points` wherever more than `maxGapDays` separate two of them. */
 function splitAtGaps(points: readonly HistoryPoint[], maxGapDays: number): HistoryPoint[][] {

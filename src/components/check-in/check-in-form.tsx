@@ -6,9 +6,10 @@ import { SafetyQuestions, UNANSWERED_SAFETY_MESSAGE } from '@/components/safety/
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorText } from '@/components/ui/error-text';
-import { useAndroidBack } from '@/components/ui/navigation';
+import { type AnswerInputProps, NumberOptions } from '@/components/ui/number-options';
 import { Screen } from '@/components/ui/screen';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { CHECK_IN_QUESTIONS } from '@/lib/content/check-in-questions';
 import { CHECK_IN_METRICS, type CheckInMetric } from '@/lib/content/taxonomy';
 import { findCurrentCheckIn } from '@/lib/domain/check-in';
@@ -19,7 +20,6 @@ import { saveCheckIn } from '@/lib/state/commands/check-in';
 import { useUser } from '@/lib/state/context';
 import { useSubmitCommand } from '@/lib/state/use-command';
 
-import { type AnswerInputProps, NumberOptions } from './number-options';
 import { RatingInput } from './rating-input';
 
 const WEEKLY_COUNTS = [0, 1, 2, 3, 4, 5, 6, 7];

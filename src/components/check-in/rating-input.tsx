@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/ui/column';
+import { type AnswerInputProps, NumberOptions } from '@/components/ui/number-options';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { useTheme } from '@/lib/theme/theme';
 import { MIN_TARGET_SIZE } from '@/lib/theme/tokens';
-
-import { type AnswerInputProps, NumberOptions } from './number-options';
 
 const RATINGS = [1, 2, 3, 4, 5];
 const THUMB_SIZE = 34;

@@ -1,21 +1,13 @@
-import Equal from 'lucide-react-native/icons/equal';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactNode, useState } from 'react';
 
-import type { ColoredIcon } from '@/components/icons';
 import { CompletionDialog } from '@/components/ui/completion-dialog';
 import { ListCard } from '@/components/ui/list-card';
-import { type CheckChange, compareCheckResults } from '@/lib/domain/checks/check-rules';
+import { compareCheckResults } from '@/lib/domain/checks/check-rules';
 import type { CheckResult } from '@/lib/domain/entities';
 import { describeCheckChange, formatDatedResult } from '@/lib/domain/explanations/check-text';
 import { useUser } from '@/lib/state/context';
 
-export const CHANGE_ICONS: Record<CheckChange['direction'], ColoredIcon> = {
-  improved: { icon: TrendingUp, color: 'Strong' },
-  unchanged: { icon: Equal, color: 'OnTrack' },
-  declined: { icon: TrendingDown, color: 'textSecondary' },
-};
+import { CHECK_CHANGE_ICONS } from './check-change-icons';
 
 interface CheckChangeCardProps {
   previous: CheckResult;
@@ -33,13 +25,13 @@ export function CheckChangeCard({ previous, current, isNew }: CheckChangeCardPro
   return (
     <>
       <ListCard
-        {...CHANGE_ICONS[direction]}
+        {...CHECK_CHANGE_ICONS[direction]}
         title={description}
         subtitle={formatDatedResult(previous, units)}
       />
       {isDialogOpen && (
         <CompletionDialog
-          {...CHANGE_ICONS.improved}
+          {...CHECK_CHANGE_ICONS.improved}
           title="A real improvement"
           message={`${description}. That is more than the usual day-to-day change.`}
           onClose={() => setIsDialogOpen(false)}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { DomainCard } from '@/components/abilities/domain-card';
 import { NormComparison } from '@/components/abilities/norm-comparison';
 import { METRIC_ICONS } from '@/components/icons';
-import { SourceCard } from '@/components/sources/source-link';
+import { SourceCard } from '@/components/sources/source-card';
 import { FallRiskNotice } from '@/components/trajectory/fall-risk-notice';
 import { joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';

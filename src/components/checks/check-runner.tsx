@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactNode, useReducer } from 'react';
 
-import { useAndroidBack } from '@/components/ui/navigation';
+import { useAndroidBack } from '@/components/ui/use-android-back';
 import { CHECK_DEFINITIONS } from '@/lib/content/checks';
 import type { CheckType } from '@/lib/content/taxonomy';
 import {

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import { NumberOptions } from '@/components/check-in/number-options';
 import { METRIC_ICONS } from '@/components/icons';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ErrorText } from '@/components/ui/error-text';
+import { NumberOptions } from '@/components/ui/number-options';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { TextField } from '@/components/ui/text-field';

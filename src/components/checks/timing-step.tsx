@@ -14,7 +14,7 @@ import { Title } from '@/components/ui/title';
 import { getCurrentTrial } from '@/lib/domain/checks/runner-state';
 import { roundToDecimals } from '@/lib/domain/format';
 import { useAppState, useServices } from '@/lib/state/context';
-import { useAppStateChange } from '@/lib/state/use-app-state-change';
+import { useLifecycleTransition } from '@/lib/state/use-lifecycle-transition';
 import { useTheme } from '@/lib/theme/theme';
 
 import type { RunnerStepProps } from './runner-step-props';
@@ -34,7 +34,7 @@ export function TimingStep({ state, dispatch, navigationBar }: RunnerStepProps):
   const [startTime] = useState(() => clock.getNow().getTime() + LEAD_IN_SECONDS * 1000);
   const { type } = state;
   const { title, instruction, durationSeconds } = getCurrentTrial(state);
-  useAppStateChange('background', () => dispatch({ name: 'discard' }));
+  useLifecycleTransition('background', () => dispatch({ name: 'discard' }));
 
   /** A shortened chair stand has no valid count, so it is discarded. The lead-in has no result. */
   function endEarly(): void {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -8,6 +7,7 @@ import { UpgradeButton } from '@/components/billing/upgrade-button';
 import { Card } from '@/components/ui/card';
 import { CardHeader } from '@/components/ui/card-header';
 import { ListCard } from '@/components/ui/list-card';
+import { navigateToAction } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
@@ -42,7 +42,7 @@ export function PauseNotice(): ReactNode {
       color="critical"
       title="Exercise is paused"
       subtitle="See what to tell your doctor"
-      onPress={() => router.navigate(`/action/${DOCTOR_ACTION_KEY}`)}
+      onPress={() => navigateToAction(DOCTOR_ACTION_KEY)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { getInputStepPath } from '@/components/abilities/input-step-button';
+import { getInputStepPath } from '@/components/ui/navigation';
 import { ACTIONS } from '@/lib/content/actions/action-library';
 import { CHECK_TYPES, DOMAINS } from '@/lib/content/taxonomy';
 import { SCREEN_STEP_KEYS, type ScreenStepKey } from '@/lib/domain/coach/coach-types';

@@ -15,7 +15,6 @@ function formatProgress(actions: readonly WeeklyAction[]): string {
   return `${action.loggedWeekdays.length} of ${getAction(action.actionKey).daysPerWeek}`;
 }
 
-/** The third answer on Home. */
 export function ActionsSection(): ReactNode {
   const { actions } = useUser();
   return (

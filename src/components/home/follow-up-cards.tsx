@@ -17,7 +17,7 @@ import { listDueChecks } from '@/lib/domain/checks/check-rules';
 import { capitalizeText, formatList } from '@/lib/domain/format';
 import { useAppState, useUser } from '@/lib/state/context';
 
-/** The notes and prompts under Home's three answers. */
+/** The secondary notices and prompts at the end of Home. */
 export function FollowUpCards(): ReactNode {
   const user = useUser();
   const today = useAppState((state) => state.today);

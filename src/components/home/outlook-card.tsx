@@ -16,7 +16,7 @@ import { SPACING } from '@/lib/theme/tokens';
 
 const MAX_LARGE_HEADLINE_LENGTH = 26;
 
-/** The first answer on Home: where the user is heading. */
+/** The combined status of all goals, with a timeline of their mean score. */
 export function OutlookCard(): ReactNode {
   const styles = useStyles();
   const { evaluation } = useUser();
@@ -38,7 +38,7 @@ export function OutlookCard(): ReactNode {
         `${ESTIMATE_NOTICE}.`,
       )
     : `${NO_DATA_LABEL} for an estimate yet.`;
-  // A long headline is smaller, so that all three answers fit on the screen.
+  // A long headline is smaller, so that the priority and the action stay in the viewport.
   const variant = headline.length > MAX_LARGE_HEADLINE_LENGTH ? 'cardTitle' : 'headline';
 
   return (

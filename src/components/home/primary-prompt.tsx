@@ -8,7 +8,7 @@ import { isCheckInDue } from '@/lib/domain/check-in';
 import { findNextAssessmentStep } from '@/lib/domain/checks/assessment';
 import { useUser } from '@/lib/state/context';
 
-/** The one banner above Home's answers: a due check-in, or else the unfinished first assessment. */
+/** Home's first banner: a due check-in, or else the unfinished first assessment. */
 export function PrimaryPrompt(): ReactNode {
   const user = useUser();
   if (isCheckInDue(user)) {

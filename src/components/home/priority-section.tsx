@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { navigateToDomain } from '@/components/abilities/domain-card';
 import { DOMAIN_ICONS } from '@/components/icons';
 import { ListCard } from '@/components/ui/list-card';
+import { navigateToDomain } from '@/components/ui/navigation';
 import { Section } from '@/components/ui/section';
 import { getActionDomain } from '@/lib/content/actions/action-library';
 import { DOMAIN_LABELS } from '@/lib/content/labels';
 import { describePriority } from '@/lib/domain/explanations/action-text';
 import { useUser } from '@/lib/state/context';
 
-/** The second answer on Home. During a pause the safety banner takes its role. */
+/** The domain of the action with rank 1. Renders nothing during a pause. */
 export function PrioritySection(): ReactNode {
   const { actions, records, safety } = useUser();
   const [firstAction] = actions;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { Fragment, type ReactNode } from 'react';
 
@@ -10,6 +9,7 @@ import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListCard } from '@/components/ui/list-card';
+import { navigateToAction } from '@/components/ui/navigation';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -33,7 +33,7 @@ function SessionLink({ session, weekday }: SessionLinkProps): ReactNode {
     <Touchable
       label={joinLabel(`${WEEKDAY_NAMES[weekday]}: ${definition.title}`, detail)}
       accessibilityHint="Shows the steps"
-      onPress={() => router.navigate(`/action/${definition.key}`)}
+      onPress={() => navigateToAction(definition.key)}
     >
       <Row>
         {!isLargeText && <IconTile {...getActionIcon(definition)} size={44} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CHANGE_ICONS } from '@/components/checks/check-change-card';
+import { CHECK_CHANGE_ICONS } from '@/components/checks/check-change-icons';
 import { METRIC_ICONS } from '@/components/icons';
 import { joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';
@@ -38,7 +38,7 @@ export function CheckComparisonCard({ current, previous }: CheckComparison): Rea
     <Card
       label={joinLabel(title, change, ...results.map((result) => formatDatedResult(result, units)))}
     >
-      <CardHeader {...CHANGE_ICONS[direction]} title={title} subtitle={change} />
+      <CardHeader {...CHECK_CHANGE_ICONS[direction]} title={title} subtitle={change} />
       <Column gap="xs">
         {results.map((result) => (
           <Row key={result.id} spaced gap="xs">

@@ -2,15 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import type { EffortCategory, EffortDay } from '@/lib/domain/reports/effort';
+import type { EffortDay } from '@/lib/domain/reports/effort';
 import { EFFORT_CATEGORY_LABELS } from '@/lib/domain/reports/report-text';
-import type { ColorToken } from '@/lib/theme/palettes';
 import { useTheme } from '@/lib/theme/theme';
 import { RADII, SPACING } from '@/lib/theme/tokens';
 
-export function getCategoryColor(category: EffortCategory): ColorToken {
-  return category === 'measurement' ? 'textPrimary' : category;
-}
+import { getCategoryColor } from './category-color';
 
 /** Names the color of each category that occurs in `days`. */
 export function EffortLegend({ days }: { days: readonly EffortDay[] }): ReactNode {

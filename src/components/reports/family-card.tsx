@@ -2,7 +2,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
-import { CHANGE_ICONS } from '@/components/checks/check-change-card';
+import { CHECK_CHANGE_ICONS } from '@/components/checks/check-change-icons';
 import { type ColoredIcon, getGoalIcon } from '@/components/icons';
 import { Landscape } from '@/components/illustrations/landscape';
 import { getImageProps, joinLabel } from '@/components/ui/accessibility';
@@ -89,7 +89,7 @@ export function FamilyCard({ content, captureRef }: FamilyCardProps): ReactNode 
           {improvements.length > 0 && (
             <CardPart title="What got better">
               {improvements.map((text) => (
-                <CardLine key={text} {...CHANGE_ICONS.improved} text={text} />
+                <CardLine key={text} {...CHECK_CHANGE_ICONS.improved} text={text} />
               ))}
             </CardPart>
           )}

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { HistoryChart } from '@/components/charts/history-chart';
+import { createHistoryPoint } from '@/components/charts/history-series';
 import { METRIC_ICONS } from '@/components/icons';
+import { useHealthChanges } from '@/components/trends/use-health-changes';
 import { Card } from '@/components/ui/card';
 import { CardHeader } from '@/components/ui/card-header';
 import { Notice } from '@/components/ui/notice';
-import { isDateInRange, parseLocalDate } from '@/lib/domain/calendar';
+import { isDateInRange } from '@/lib/domain/calendar';
 import { formatNumber } from '@/lib/domain/format';
 import type { PeriodReport } from '@/lib/domain/reports/period-report';
 import { formatComparisonCaption } from '@/lib/domain/reports/report-text';
 import { describeHealthChange } from '@/lib/domain/trends/change-text';
-import { detectHealthChanges } from '@/lib/domain/trends/detect-changes';
 import { useAppState, useUser } from '@/lib/state/context';
 
 import { MetricTiles } from './metric-tiles';
@@ -18,13 +19,10 @@ import { MetricTiles } from './metric-tiles';
 /** The report's health data. Detected changes describe today, so only the current period has them. */
 export function HealthChanges({ report }: { report: PeriodReport }): ReactNode {
   const { period, healthMetrics, dailySteps } = report;
-  const { healthValues, profile } = useUser().records;
+  const { profile } = useUser().records;
   const today = useAppState((state) => state.today);
-  const canSeeHealthTrends = useAppState((state) => state.access.healthTrends);
-  const changes =
-    canSeeHealthTrends && isDateInRange(today, period)
-      ? detectHealthChanges(healthValues, today)
-      : [];
+  const detectedChanges = useHealthChanges();
+  const changes = isDateInRange(today, period) ? detectedChanges : [];
 
   return (
     <>
@@ -47,10 +45,7 @@ export function HealthChanges({ report }: { report: PeriodReport }): ReactNode {
             color="walking"
             maxGapDays={1}
             formatValue={(value) => formatNumber(value)}
-            points={dailySteps.map(({ dayDate, value }) => ({
-              time: parseLocalDate(dayDate).getTime(),
-              value,
-            }))}
+            points={dailySteps.map(({ dayDate, value }) => createHistoryPoint(dayDate, value))}
           />
         </Card>
       )}

@@ -15,7 +15,7 @@ import { applyOpacity } from '@/lib/theme/palettes';
 import { createStylesHook, useTheme } from '@/lib/theme/theme';
 import { RADII, SPACING } from '@/lib/theme/tokens';
 
-import { getCategoryColor } from './effort-legend';
+import { getCategoryColor } from './category-color';
 
 /** Splits `days` into rows that start on Monday. Null fills the cells before the first day. */
 function splitIntoWeeks(days: readonly EffortDay[]): (EffortDay | null)[][] {

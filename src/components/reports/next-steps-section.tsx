@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { getActionIcon, METRIC_ICONS } from '@/components/icons';
 import { ListCard } from '@/components/ui/list-card';
+import { navigateToAction } from '@/components/ui/navigation';
 import { Section } from '@/components/ui/section';
 import { getAction } from '@/lib/content/actions/action-library';
 import { CHECK_LABELS } from '@/lib/content/labels';
@@ -28,7 +29,7 @@ export function NextStepsSection(): ReactNode {
           {...getActionIcon(action)}
           title={action.title}
           subtitle={`This week: ${formatActionSchedule(action)}`}
-          onPress={() => router.navigate(`/action/${action.key}`)}
+          onPress={() => navigateToAction(action.key)}
         />
       ))}
       {needsCheckIn && (

@@ -18,7 +18,7 @@ import { type LocalDate, WEEKDAY_NAMES } from '@/lib/domain/calendar';
 import type { EffortDay } from '@/lib/domain/reports/effort';
 import { useTheme } from '@/lib/theme/theme';
 
-import { getCategoryColor } from './effort-legend';
+import { getCategoryColor } from './category-color';
 
 const WIDTH = 360;
 const HEIGHT = 216;

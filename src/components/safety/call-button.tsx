@@ -10,9 +10,9 @@ import { useServices } from '@/lib/state/context';
 /** Dials the emergency number or the crisis line of the device's region. */
 export function CallButton({ line }: { line: 'emergency' | 'crisis' }): ReactNode {
   const { getRegionCode, openUrl } = useServices();
-  const phoneNumber = (line === 'emergency' ? getEmergencyNumber : getCrisisNumber)(
-    getRegionCode(),
-  );
+  const regionCode = getRegionCode();
+  const phoneNumber =
+    line === 'emergency' ? getEmergencyNumber(regionCode) : getCrisisNumber(regionCode);
   const call = useMutation({ mutationFn: () => openUrl(`tel:${phoneNumber.replaceAll(' ', '')}`) });
 
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 
@@ -9,6 +8,7 @@ import { Card } from '@/components/ui/card';
 import { CardHeader } from '@/components/ui/card-header';
 import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
+import { navigateToAction } from '@/components/ui/navigation';
 import { Text } from '@/components/ui/text';
 import { BEHAVIOR_CHANGES, type BehaviorChangeKey } from '@/lib/content/behavior-changes';
 import { formatActionSchedule } from '@/lib/domain/explanations/action-text';
@@ -26,10 +26,9 @@ function ActionOfferSection({ changeKey }: { changeKey: BehaviorChangeKey }): Re
 
   const { action } = offer;
   const isCurrent = offer.state === 'current';
-  const navigateToAction = (): void => router.navigate(`/action/${action.key}`);
 
   function acceptOffer(): void {
-    if (saveSelection(action.key).ok) navigateToAction();
+    if (saveSelection(action.key).ok) navigateToAction(action.key);
   }
 
   return (
@@ -44,7 +43,7 @@ function ActionOfferSection({ changeKey }: { changeKey: BehaviorChangeKey }): Re
           icon={CircleCheck}
           label="See the steps"
           accessibilityHint={action.title}
-          onPress={navigateToAction}
+          onPress={() => navigateToAction(action.key)}
         />
       ) : (
         <Button

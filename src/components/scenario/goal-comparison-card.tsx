@@ -1,22 +1,21 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import Lock from 'lucide-react-native/icons/lock';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProChip } from '@/components/billing/pro-chip';
 import { TrajectoryChart } from '@/components/charts/trajectory-chart';
 import { getGoalIcon } from '@/components/icons';
 import { StatusChip } from '@/components/trajectory/status-chip';
 import { getGroupProps, joinLabel } from '@/components/ui/accessibility';
 import { Card } from '@/components/ui/card';
 import { CardHeader } from '@/components/ui/card-header';
-import { Chip } from '@/components/ui/chip';
 import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { ListCard } from '@/components/ui/list-card';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
+import { LOCKED_LABEL, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
 import { formatList } from '@/lib/domain/format';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
 import { formatScenarioAge } from '@/lib/domain/scenario/scenario-text';
@@ -78,9 +77,9 @@ export function GoalComparisonCard({ goal, points, lockedAges }: GoalComparison)
       {lockedAges.length > 0 && (
         <>
           <Divider />
-          <Row spaced {...getGroupProps(joinLabel(lockedLabel, 'Locked, part of Spryway Pro'))}>
+          <Row spaced {...getGroupProps(joinLabel(lockedLabel, LOCKED_LABEL))}>
             <Text variant="bodyStrong">{lockedLabel}</Text>
-            <Chip icon={Lock} label="Pro" />
+            <ProChip />
           </Row>
         </>
       )}

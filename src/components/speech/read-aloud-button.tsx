@@ -5,7 +5,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { useServices } from '@/lib/state/context';
-import { useAppStateChange } from '@/lib/state/use-app-state-change';
+import { useLifecycleTransition } from '@/lib/state/use-lifecycle-transition';
 
 import { useScreenReaderEnabled } from './use-screen-reader-enabled';
 
@@ -22,7 +22,7 @@ export function ReadAloudButton({
   const [isReading, setIsReading] = useState(autoPlay);
   const shouldSpeak = isReading && isScreenReaderEnabled === false;
 
-  useAppStateChange('background', () => setIsReading(false));
+  useLifecycleTransition('background', () => setIsReading(false));
   useFocusEffect(
     useCallback(() => {
       if (!shouldSpeak) return undefined;

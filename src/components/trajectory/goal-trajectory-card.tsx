@@ -1,9 +1,8 @@
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Lock from 'lucide-react-native/icons/lock';
 import { Fragment, type ReactNode } from 'react';
 
-import { navigateToDomain } from '@/components/abilities/domain-card';
 import { InputStepButton } from '@/components/abilities/input-step-button';
+import { ProChip } from '@/components/billing/pro-chip';
 import { TrajectoryChart } from '@/components/charts/trajectory-chart';
 import { DOMAIN_ICONS, getGoalIcon } from '@/components/icons';
 import { getGroupProps, joinLabel } from '@/components/ui/accessibility';
@@ -13,6 +12,7 @@ import { CardHeader } from '@/components/ui/card-header';
 import { Chip } from '@/components/ui/chip';
 import { Column } from '@/components/ui/column';
 import { Divider } from '@/components/ui/divider';
+import { navigateToDomain } from '@/components/ui/navigation';
 import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { DOMAIN_LABELS, LOCKED_LABEL, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
@@ -58,7 +58,7 @@ function ProjectionDetails({
             >
               <Row spaced>
                 <Text variant="bodyStrong">{label}</Text>
-                {point ? <StatusChip status={point.status} /> : <Chip icon={Lock} label="Pro" />}
+                {point ? <StatusChip status={point.status} /> : <ProChip />}
               </Row>
               {reason ? <Text variant="secondary">{reason}</Text> : null}
             </Column>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HistoryChart } from '@/components/charts/history-chart';
+import { createHistoryPoint } from '@/components/charts/history-series';
 import { METRIC_ICONS } from '@/components/icons';
 import { SourceLink } from '@/components/sources/source-link';
 import { getGroupProps } from '@/components/ui/accessibility';
@@ -12,7 +13,6 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { METRIC_LABELS } from '@/lib/content/labels';
 import type { HealthMetric } from '@/lib/content/taxonomy';
-import { parseLocalDate } from '@/lib/domain/calendar';
 import type { DailyHealthValue } from '@/lib/domain/entities';
 import {
   formatMetricNumber,
@@ -79,10 +79,7 @@ export function MetricTrendCard({ metric, values }: MetricTrendCardProps): React
       <HistoryChart
         name={`${METRIC_LABELS[metric]}, ${subtitle}`}
         color={icon.color}
-        points={values.map(({ dayDate, value }) => ({
-          time: parseLocalDate(dayDate).getTime(),
-          value,
-        }))}
+        points={values.map(({ dayDate, value }) => createHistoryPoint(dayDate, value))}
         formatValue={(value) => formatMetricNumber(metric, value, profile.units)}
         reference={
           comparison

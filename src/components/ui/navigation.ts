@@ -1,6 +1,7 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import { router } from 'expo-router';
+
+import type { Domain } from '@/lib/content/taxonomy';
+import type { InputStep } from '@/lib/domain/input-steps';
 
 /** Shows a tab, and closes any screens above the tabs. */
 export function navigateToTab(
@@ -20,16 +21,19 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-/** Replaces the Android Back action with `handler` while the screen is focused and it is set. */
-export function useAndroidBack(handler: (() => void) | undefined): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!handler) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        handler();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [handler]),
-  );
+export function navigateToDomain(domain: Domain): void {
+  router.navigate(`/ability/${domain}`);
+}
+
+export function navigateToSource(sourceKey: string): void {
+  router.navigate(`/sources/${sourceKey}`);
+}
+
+export function navigateToAction(actionKey: string): void {
+  router.navigate(`/action/${actionKey}`);
+}
+
+export function getInputStepPath(step: InputStep): string {
+  if (step === 'checkIn') return '/check-in';
+  return step === 'health' ? '/settings/health' : `/checks/${step}`;
 }

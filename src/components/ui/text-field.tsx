@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/lib/theme/theme';
@@ -13,7 +13,6 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   hint?: string;
   error?: string | null;
-  ref?: Ref<TextInput>;
 }
 
 /** A labeled input. On iOS its return key type also adds a Done bar that closes the number pad. */

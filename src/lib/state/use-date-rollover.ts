@@ -4,14 +4,14 @@ import { addLocalDays, parseLocalDate, toLocalDate } from '@/lib/domain/calendar
 
 import { useServices } from './context';
 import { refreshAppState } from './runtime';
-import { useAppStateChange } from './use-app-state-change';
 import { useCommand } from './use-command';
+import { useLifecycleTransition } from './use-lifecycle-transition';
 
 /** Recomputes on each foreground, and at each local midnight while the app is open. */
 export function useDateRollover(): void {
   const { clock, subscribeToAppState } = useServices();
   const refresh = useCommand(refreshAppState);
-  useAppStateChange('foreground', refresh);
+  useLifecycleTransition('foreground', refresh);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;

@@ -4,7 +4,7 @@ import { ignoreRejection } from '@/lib/services/ignore-rejection';
 
 import { verifyEntitlement } from './commands/entitlement';
 import { useRuntime } from './context';
-import { useAppStateChange } from './use-app-state-change';
+import { useLifecycleTransition } from './use-lifecycle-transition';
 
 /** Verifies the subscription on launch, on each foreground and on each update from the store. */
 export function useEntitlementVerification(): void {
@@ -14,7 +14,7 @@ export function useEntitlementVerification(): void {
     [runtime],
   );
 
-  useAppStateChange('foreground', startVerification);
+  useLifecycleTransition('foreground', startVerification);
   useEffect(() => {
     startVerification();
     return runtime.services.billing.subscribeToUpdates(startVerification);

@@ -11,14 +11,14 @@ import {
   importHealthSamples,
 } from './commands/health-import';
 import { useAppState, useRuntime, useServices } from './context';
-import { useAppStateChange } from './use-app-state-change';
+import { useLifecycleTransition } from './use-lifecycle-transition';
 
 /** Imports on launch, on connecting and on each foreground. A failure is silent. */
 export function useHealthSync(): void {
   const runtime = useRuntime();
   const healthConnection = useAppState((state) => state.settings.healthConnection);
   useEffect(() => ignoreRejection(importHealthSamples(runtime)), [runtime, healthConnection]);
-  useAppStateChange('foreground', () => ignoreRejection(importHealthSamples(runtime)));
+  useLifecycleTransition('foreground', () => ignoreRejection(importHealthSamples(runtime)));
 }
 
 /** Imports on mount and on each foreground, for a screen that shows the progress and the result. */
@@ -27,7 +27,7 @@ export function useHealthImport(): UseMutationResult<HealthImportResult | null, 
   const mutation = useMutation({ mutationFn: () => importHealthSamples(runtime) });
   const { mutate } = mutation;
   useEffect(() => mutate(), [mutate]);
-  useAppStateChange('foreground', mutate);
+  useLifecycleTransition('foreground', mutate);
   return mutation;
 }
 
@@ -38,6 +38,6 @@ export function useHealthAvailability(): HealthAvailability {
     queryKey: ['healthAvailability'],
     queryFn: () => applyTimeout(health.getAvailability(), HEALTH_STATUS_TIMEOUT_MS),
   });
-  useAppStateChange('foreground', () => void refetch());
+  useLifecycleTransition('foreground', () => void refetch());
   return data ?? 'available';
 }

@@ -11,8 +11,8 @@ import { applyTimeout } from '@/lib/services/timeout';
 
 import { type ReminderStatus, saveReminder, syncReminder } from './commands/reminder';
 import { useAppState, useRuntime, useServices, useWeekdayIndex } from './context';
-import { useAppStateChange } from './use-app-state-change';
 import { useCommand } from './use-command';
+import { useLifecycleTransition } from './use-lifecycle-transition';
 
 const REMINDER_TIMEOUT_MS = 10_000;
 const DEFAULT_REMINDER_TIME = { hour: 10, minute: 0 };
@@ -34,7 +34,7 @@ export function useReminderStatus(): UseQueryResult<ReminderStatus> {
 /** Also reschedules on each foreground, because Android's alarm ignores a time zone change. */
 export function useReminderSync(): void {
   const { refetch } = useReminderStatus();
-  useAppStateChange('foreground', () => void refetch());
+  useLifecycleTransition('foreground', () => void refetch());
 }
 
 /** Returns a function that shows the system prompt and then applies the reminder again. */

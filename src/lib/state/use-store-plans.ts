@@ -4,7 +4,7 @@ import type { PlansResult } from '@/lib/domain/billing/subscription';
 
 import { loadPlans } from './commands/billing';
 import { useRuntime } from './context';
-import { useAppStateChange } from './use-app-state-change';
+import { useLifecycleTransition } from './use-lifecycle-transition';
 
 export interface StorePlansState {
   /** Undefined while the plans load. */
@@ -23,7 +23,7 @@ export function useStorePlans(): StorePlansState {
   });
   const reloadPlans = (): void => void refetch();
 
-  useAppStateChange('foreground', () => {
+  useLifecycleTransition('foreground', () => {
     if (data?.status !== 'ok') reloadPlans();
   });
   return { result: isFetching ? undefined : data, reloadPlans };

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 
-import { RestoreButton } from '@/components/backup/restore-button';
+import { RestoreBackupButton } from '@/components/backup/restore-backup-button';
 import { SaveBackupButton } from '@/components/backup/save-backup-button';
 import { TransferDiagram } from '@/components/backup/transfer-diagram';
 import { UnencryptedFileNotice } from '@/components/export/unencrypted-file-notice';
@@ -41,7 +41,7 @@ export default function BackupScreen(): ReactNode {
       <TransferDiagram />
       <UnencryptedFileNotice />
       <SaveBackupButton />
-      <RestoreButton
+      <RestoreBackupButton
         variant="outline"
         label="Restore from a backup"
         onRestored={() => setIsRestored(true)}

@@ -7,7 +7,7 @@ import { LandscapeCard } from '@/components/billing/landscape-card';
 import { LegalLinks } from '@/components/billing/legal-links';
 import { ManageSubscriptionButton } from '@/components/billing/manage-subscription-button';
 import { RenewalTerms } from '@/components/billing/renewal-terms';
-import { RestoreButton } from '@/components/billing/restore-button';
+import { RestorePurchasesButton } from '@/components/billing/restore-purchases-button';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/column';
 import { Notice } from '@/components/ui/notice';
@@ -49,7 +49,7 @@ export default function SubscriptionScreen(): ReactNode {
           message="Spryway Pro is active on this phone."
         />
       )}
-      <RestoreButton request={request} />
+      <RestorePurchasesButton request={request} />
       <RenewalTerms />
       <LegalLinks />
     </Screen>

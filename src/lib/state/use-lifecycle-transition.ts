@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from './context';
 
 /** Calls `listener` each time that the app makes `transition`. It is not called on launch. */
-export function useAppStateChange(
+export function useLifecycleTransition(
   transition: 'foreground' | 'background',
   listener: () => void,
 ): void {

@@ -9,12 +9,15 @@ import { useBulkCommand } from '@/lib/state/use-bulk-command';
 import { BackupErrorSheet } from './backup-error-sheet';
 import { RestoreSheet } from './restore-sheet';
 
-interface RestoreButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+interface RestoreBackupButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
   onRestored?: () => void;
 }
 
 /** Opens the file picker, then the confirmation or the reason that the file cannot be restored. */
-export function RestoreButton({ onRestored, ...buttonProps }: RestoreButtonProps): ReactNode {
+export function RestoreBackupButton({
+  onRestored,
+  ...buttonProps
+}: RestoreBackupButtonProps): ReactNode {
   const pick = useBulkCommand(pickBackup);
   const result = pick.isError ? createBackupFailure('unreadable') : pick.data;
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import type { BillingRequestState } from '@/lib/state/use-billing-request';
 
-export function RestoreButton({ request }: { request: BillingRequestState }): ReactNode {
+export function RestorePurchasesButton({ request }: { request: BillingRequestState }): ReactNode {
   return (
     <Button
       variant="outline"

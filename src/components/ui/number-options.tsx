@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import type { ColorToken } from '@/lib/theme/palettes';
 import { createStylesHook, useTheme } from '@/lib/theme/theme';
 import { RADII, SPACING } from '@/lib/theme/tokens';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 export interface AnswerInputProps {
   label: string;
