@@ -64,7 +64,7 @@ describe('ranking', () => {
   it.each([
     [3, '2027-01-11'],
     [4, '2027-01-18'],
-  ])('is in the right week %d days after Thursday', (dayCount, expected) => {
+  ])('sets weekStart %d days after Thursday to %s', (dayCount, expected) => {
     advanceDays(runtime, dayCount);
     expect(getFirstAction().weekStart).toBe(expected);
   });

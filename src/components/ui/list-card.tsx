@@ -10,7 +10,7 @@ import { Card } from './card';
 import { CardHeader, type CardHeaderProps } from './card-header';
 import { Icon } from './icon';
 
-export interface ListCardProps extends CardHeaderProps {
+interface ListCardProps extends CardHeaderProps {
   /** Defaults to the title and subtitle. Set it when `trailing` adds information. */
   label?: string;
   highlighted?: boolean;

@@ -12,7 +12,7 @@ import { listHealthValues } from './repositories/health-samples';
 import { listSafetyPauses } from './repositories/safety-pauses';
 import { listWeeklyActions } from './repositories/weekly-actions';
 
-/** Loads every result, oldest first within each type, because a previous result can be any age. */
+/** Loads every result, oldest first within each type, because the previous result has no age limit. */
 export function loadCheckHistory(database: Database): CheckResult[] {
   return CHECK_TYPES.flatMap((type) => listLatestCheckResults(database, type).reverse());
 }

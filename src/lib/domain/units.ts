@@ -1,6 +1,6 @@
 import type { UnitSystem } from '@/lib/content/taxonomy';
 
-import { formatNumber, roundToDecimals } from './format';
+import { roundToDecimals } from './format';
 
 export const CM_PER_INCH = 2.54;
 const KG_PER_POUND = 0.45359237;
@@ -20,8 +20,4 @@ export function convertToKg(weight: number, units: UnitSystem): number {
 /** Converts a stored weight to the displayed value: `units` with one decimal. */
 export function convertFromKg(weightKg: number, units: UnitSystem): number {
   return roundToDecimals(units === 'imperial' ? weightKg / KG_PER_POUND : weightKg, 1);
-}
-
-export function formatWeight(weightKg: number, units: UnitSystem): string {
-  return `${formatNumber(convertFromKg(weightKg, units), 1)} ${WEIGHT_UNIT_LABELS[units]}`;
 }

@@ -4,7 +4,7 @@ import { loadUserRecords } from '@/lib/db/load-user-records';
 import { listGoals } from '@/lib/db/repositories/goals';
 import { findProfile } from '@/lib/db/repositories/profile';
 import { getSettings } from '@/lib/db/repositories/settings';
-import { replaceWeekActions } from '@/lib/db/repositories/weekly-actions';
+import { replaceActionsOfWeek } from '@/lib/db/repositories/weekly-actions';
 import { storeEvaluation } from '@/lib/db/store-evaluation';
 import { canUseFeature, isSubscriptionActive } from '@/lib/domain/access';
 import { planWeek } from '@/lib/domain/actions/plan-week';
@@ -68,7 +68,7 @@ export function recomputeAppState(
   const { activeActions, allActions } = planWeek(status, { actionCount, shouldRerank }, createId);
 
   storeEvaluation(transaction, status.evaluation, now);
-  replaceWeekActions(transaction, status.weekStart, allActions);
+  replaceActionsOfWeek(transaction, status.weekStart, allActions);
 
   const weeklyActions = records.weeklyActions
     .filter(({ weekStart }) => weekStart !== status.weekStart)

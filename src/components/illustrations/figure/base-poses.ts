@@ -39,7 +39,7 @@ export const WALL_BEHIND_CHAIR: Fixture = { kind: 'wall', x: -38 };
 export const COUNTER_AHEAD: Fixture = { kind: 'counter', x: 26, width: 38 };
 export const COUNTER_ALONGSIDE: Fixture = { kind: 'counter', x: -58, width: 116 };
 
-export const CROSSED_ARMS: Pair<LimbPose> = [
+const CROSSED_ARMS: Pair<LimbPose> = [
   { angles: [14, 160], foreshortening: [0.95, 0.75] },
   { angles: [32, 190], foreshortening: [0.95, 0.7] },
 ];

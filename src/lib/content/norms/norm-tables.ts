@@ -23,7 +23,7 @@ export interface AgeBand {
   isEstimate?: boolean;
 }
 
-export interface QuartileRow extends AgeBand {
+interface QuartileRow extends AgeBand {
   p25: number;
   p75: number;
 }

@@ -16,7 +16,7 @@ export function listWeeklyActions(database: Database, range: DateRange): WeeklyA
     .all();
 }
 
-export function listWeekActions(database: Database, weekStart: LocalDate): WeeklyAction[] {
+export function listActionsOfWeek(database: Database, weekStart: LocalDate): WeeklyAction[] {
   return listWeeklyActions(database, { start: weekStart, end: addLocalDays(weekStart, 7) });
 }
 
@@ -28,7 +28,7 @@ export function updateWeeklyAction(
   database.update(weeklyActions).set(changes).where(eq(weeklyActions.id, actionId)).run();
 }
 
-export function replaceWeekActions(
+export function replaceActionsOfWeek(
   database: Database,
   weekStart: LocalDate,
   actions: WeeklyAction[],

@@ -38,7 +38,7 @@ function filterByLevel(
     allowedActions.flatMap(({ progressionKey }) => progressionKey ?? []),
   );
 
-  const fittingActions = [...progressionKeys].map((progressionKey) => {
+  const actionsAtLevel = [...progressionKeys].map((progressionKey) => {
     const targetLevel = getTargetLevel(
       history.filter(({ actionKey }) => getAction(actionKey).progressionKey === progressionKey),
       domainScore,
@@ -50,7 +50,7 @@ function filterByLevel(
     );
   });
   return allowedActions.filter(
-    (action) => action.progressionKey === null || fittingActions.includes(action),
+    (action) => action.progressionKey === null || actionsAtLevel.includes(action),
   );
 }
 

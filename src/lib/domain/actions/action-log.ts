@@ -1,7 +1,7 @@
 import { addLocalDays, type LocalDate } from '@/lib/domain/calendar';
 import type { WeeklyAction } from '@/lib/domain/entities';
 
-export function isStarted(action: WeeklyAction): boolean {
+export function isActionStarted(action: WeeklyAction): boolean {
   return action.state === 'done' || action.loggedWeekdays.length > 0;
 }
 

@@ -47,7 +47,7 @@ describe('rotateDomains', () => {
     expect(rotateDomains(RANKING, pastLeadDomains, false)[0]).toBe(expected);
   });
 
-  it('gives the turn to balance for a user at risk of falls', () => {
+  it('promotes balance for a user at risk of falls', () => {
     expect(rotateDomains(RANKING, ['strength', 'strength', 'strength'], true)[0]).toBe('balance');
   });
 });

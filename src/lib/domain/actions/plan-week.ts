@@ -3,7 +3,7 @@ import { getAction, getActionDomain } from '@/lib/content/actions/action-library
 import type { WeeklyAction } from '@/lib/domain/entities';
 import type { UserStatus } from '@/lib/domain/user-status';
 
-import { isStarted } from './action-log';
+import { isActionStarted } from './action-log';
 import { findBenefitingGoalId } from './domain-ranking';
 import { rankActions, type RankingOptions } from './rank-actions';
 
@@ -44,7 +44,8 @@ export function planWeek(
   const suspendedActions = inactiveActions
     .filter((action) => action.state !== 'declined')
     .filter(
-      (action) => isStarted(action) || (safety.isPaused && isExercise(getAction(action.actionKey))),
+      (action) =>
+        isActionStarted(action) || (safety.isPaused && isExercise(getAction(action.actionKey))),
     )
     .map((action): WeeklyAction =>
       action.state === 'done' ? action : { ...action, state: 'paused' },

@@ -3,7 +3,7 @@ import type { WeeklyAction } from '@/lib/domain/entities';
 import { MIN_ON_TRACK_SCORE, MIN_STRONG_SCORE } from '@/lib/domain/scoring/projection';
 import { LOW_FUNCTION_MAX_SCORE } from '@/lib/domain/scoring/score-measurement';
 
-import { isStarted } from './action-log';
+import { isActionStarted } from './action-log';
 
 const WEEKS_PER_LEVEL_CHANGE = 2;
 
@@ -37,14 +37,14 @@ export function getTargetLevel(history: readonly WeeklyAction[], domainScore: nu
   const completedCount = weeksAtLevel.filter(({ state }) => state === 'done').length;
   const skippedCount = weeksAtLevel
     .slice(-WEEKS_PER_LEVEL_CHANGE)
-    .filter((action) => action.state === 'suggested' && !isStarted(action)).length;
+    .filter((action) => action.state === 'suggested' && !isActionStarted(action)).length;
   const maxLevel = Math.max(level, domainScore >= MIN_ON_TRACK_SCORE ? 3 : 2);
 
   if (skippedCount === WEEKS_PER_LEVEL_CHANGE) return Math.max(1, level - 1);
   if (completedCount >= WEEKS_PER_LEVEL_CHANGE) return Math.min(level + 1, maxLevel);
-  const hasOutgrownLevel =
+  const qualifiesForNextLevel =
     completedCount > 0 &&
     getStartingLevel(domainScore) > level &&
     history.every((action) => getLevel(action) <= level);
-  return hasOutgrownLevel ? level + 1 : level;
+  return qualifiesForNextLevel ? level + 1 : level;
 }

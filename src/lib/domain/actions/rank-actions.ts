@@ -11,7 +11,7 @@ import {
   getDeclinedActionKeys,
   listPastLeadActions,
 } from './action-history';
-import { isStarted } from './action-log';
+import { isActionStarted } from './action-log';
 import { rankDomains, rotateDomains } from './domain-ranking';
 
 export const MAX_ACTION_COUNT = 3;
@@ -48,7 +48,7 @@ export function rankActions(
   const keptActions = user.records.weeklyActions
     .filter((action) => action.weekStart === user.weekStart && action.state !== 'declined')
     .filter((action) => action.actionKey !== DOCTOR_ACTION_KEY)
-    .filter((action) => !shouldRerank || isStarted(action) || action.isUserSelected)
+    .filter((action) => !shouldRerank || isActionStarted(action) || action.isUserSelected)
     // A completed action holds its slot, so that a new limitation does not unlock another.
     .filter(
       (action) =>

@@ -1,6 +1,6 @@
 import type { Domain } from '@/lib/content/taxonomy';
 import { listRecentActions } from '@/lib/domain/actions/action-history';
-import { isStarted } from '@/lib/domain/actions/action-log';
+import { isActionStarted } from '@/lib/domain/actions/action-log';
 import { toLocalDate } from '@/lib/domain/calendar';
 import { findCurrentCheckIn } from '@/lib/domain/check-in';
 import { listDueChecks } from '@/lib/domain/checks/check-rules';
@@ -39,7 +39,7 @@ function listRelevantQuestions(context: CoachContext): CoachQuestion[] {
     ],
     [QUESTIONS.pain, listPainfulJoints(context).length > 0],
     [QUESTIONS.lowestGoal, lowestGoal?.headline.status === 'AtRisk'],
-    [QUESTIONS.habit, lastWeekActions.length > 0 && !lastWeekActions.some(isStarted)],
+    [QUESTIONS.habit, lastWeekActions.length > 0 && !lastWeekActions.some(isActionStarted)],
     [QUESTIONS.strengthChange, listScoredResults('chairStand', context).length > 1],
     [QUESTIONS.sleep, isLow('recovery')],
     [QUESTIONS.connection, isLow('connection')],

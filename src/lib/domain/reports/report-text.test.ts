@@ -15,7 +15,7 @@ describe('describeEffort', () => {
     expect(describeEffort(effort, isCurrentPeriod).headline).toBe(expected);
   });
 
-  it('credits a finished action that has no logged day', () => {
+  it('counts a finished action that has no logged day', () => {
     const weeklyActions = [buildWeeklyAction({ actionKey: 'sit-to-stand', state: 'done' })];
     expect(describeEffort(summarizeEffort(buildRecords({ weeklyActions }), WEEK), true)).toEqual({
       headline: 'A step toward your goals',

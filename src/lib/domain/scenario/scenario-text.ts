@@ -11,7 +11,7 @@ export function formatScenarioAge(age: number, currentAge: number): string {
   return age === currentAge ? 'In a few months' : `At ${age}`;
 }
 
-/** Names the best news of `result`: the latest better status, or else the largest score gain. */
+/** Describes the best outcome of `result`: the latest better status, or else the largest score gain. */
 export function summarizeScenario(
   { goals }: ScenarioResult,
   currentAge: number,

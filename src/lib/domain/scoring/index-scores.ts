@@ -5,7 +5,7 @@ import type { SafetyPause } from '@/lib/domain/entities';
 
 import type { Evaluation, IndexScores } from './evaluation';
 
-export const FALL_PENALTY = 15;
+const FALL_PENALTY = 15;
 const FALL_WINDOW_DAYS = 26 * 7;
 
 /** Counts the falls that lower the Protect area. */

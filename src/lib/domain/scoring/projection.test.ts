@@ -1,4 +1,4 @@
-import { getStatus, projectPoint, projectScore } from './projection';
+import { getGoalStatus, projectPoint, projectScore } from './projection';
 
 it.each([
   [60, 72, 80, 51.05],
@@ -16,7 +16,7 @@ it.each([
   [45, 'OnTrack'],
   [44, 'AtRisk'],
 ])('gives the score %d the status %s', (score, expected) => {
-  expect(getStatus(score)).toBe(expected);
+  expect(getGoalStatus(score)).toBe(expected);
 });
 
 it('adds the trend once, after projection', () => {

@@ -4,7 +4,7 @@ import type { GoalProjection, TrajectoryPoint } from './evaluation';
 import { clampNumber } from './statistics';
 
 /** The age from which the decline formula counts decades. */
-export const DECLINE_START_AGE = 50;
+const DECLINE_START_AGE = 50;
 export const MIN_STRONG_SCORE = 70;
 export const MIN_ON_TRACK_SCORE = 45;
 
@@ -29,7 +29,7 @@ export function projectScore({
   return projectedScore;
 }
 
-export function getStatus(score: number): GoalStatus {
+export function getGoalStatus(score: number): GoalStatus {
   if (score >= MIN_STRONG_SCORE) return 'Strong';
   return score >= MIN_ON_TRACK_SCORE ? 'OnTrack' : 'AtRisk';
 }
@@ -46,5 +46,5 @@ export function projectPoint(
 ): TrajectoryPoint {
   const projectedScore = projectScore({ score: currentScore, currentAge, futureAge: age });
   const score = clampNumber(Math.round(projectedScore + (age > currentAge ? trend : 0)), 0, 100);
-  return { age, score, status: getStatus(score) };
+  return { age, score, status: getGoalStatus(score) };
 }

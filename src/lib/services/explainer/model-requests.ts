@@ -8,7 +8,7 @@ import { applyTimeout } from '@/lib/services/timeout';
 
 import type { ExplainerService } from './explainer-service';
 
-export const MODEL_TIMEOUT_MS = 10_000;
+const MODEL_TIMEOUT_MS = 10_000;
 
 export function isModelAvailable(explainer: ExplainerService): boolean {
   try {

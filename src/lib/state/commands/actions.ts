@@ -2,8 +2,8 @@ import { getAction } from '@/lib/content/actions/action-library';
 import type { Joint } from '@/lib/content/taxonomy';
 import { getSettings, updateSettings } from '@/lib/db/repositories/settings';
 import {
-  listWeekActions,
-  replaceWeekActions,
+  listActionsOfWeek,
+  replaceActionsOfWeek,
   updateWeeklyAction,
 } from '@/lib/db/repositories/weekly-actions';
 import { canDeclineAction, getDeclinedActionKeys } from '@/lib/domain/actions/action-history';
@@ -24,7 +24,7 @@ function changeAction(
   getChanges: (action: WeeklyAction, context: TransactionContext) => Partial<WeeklyAction>,
 ): boolean {
   return runCommand(runtime, (context) => {
-    const action = listWeekActions(context.transaction, getWeekStart(context.now)).find(
+    const action = listActionsOfWeek(context.transaction, getWeekStart(context.now)).find(
       (row) => row.actionKey === actionKey,
     );
     if (!action || action.state === 'declined') return false;
@@ -102,7 +102,7 @@ export function selectAction(runtime: Runtime, actionKey: string): void {
   }
   runCommand(runtime, ({ transaction, now, createId }) => {
     const weekStart = getWeekStart(now);
-    const actions = listWeekActions(transaction, weekStart).map((action) => ({
+    const actions = listActionsOfWeek(transaction, weekStart).map((action) => ({
       ...action,
       isUserSelected: action.actionKey === actionKey,
     }));
@@ -120,6 +120,6 @@ export function selectAction(runtime: Runtime, actionKey: string): void {
         isUserSelected: true,
       });
     }
-    replaceWeekActions(transaction, weekStart, actions);
+    replaceActionsOfWeek(transaction, weekStart, actions);
   });
 }

@@ -11,21 +11,19 @@ export interface CheckResultInput {
   valueRight?: number;
 }
 
-/** Returns the id of the saved result. */
 export function saveCheckResult(
   runtime: Runtime,
   { type, value, valueRight }: CheckResultInput,
-): string {
+): void {
   if (value !== null) assertValidNumber('value', value, CHECK_VALUE_RULES[type]);
   if (valueRight !== undefined)
     assertValidNumber('valueRight', valueRight, CHECK_VALUE_RULES[type]);
 
-  return runCommand(
+  runCommand(
     runtime,
     ({ transaction, now, createId }) => {
-      const id = createId();
       insertCheckResult(transaction, {
-        id,
+        id: createId(),
         type,
         value: value ?? 0,
         valueRight: valueRight ?? null,
@@ -33,7 +31,6 @@ export function saveCheckResult(
         unable: value === null,
         takenAt: now.getTime(),
       });
-      return id;
     },
     { shouldRerank: true },
   );

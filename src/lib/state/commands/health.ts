@@ -4,11 +4,10 @@ import { runCommand, type Runtime } from '@/lib/state/runtime';
 
 import { saveSettings } from './settings';
 
-/** Shows the system permission prompt and stores its outcome. Returns true when access is granted. */
-export async function connectHealthStore(runtime: Runtime): Promise<boolean> {
+/** Shows the system permission prompt and stores its outcome. */
+export async function connectHealthStore(runtime: Runtime): Promise<void> {
   const isGranted = (await runtime.services.health.requestPermission()) === 'granted';
   saveSettings(runtime, { healthConnection: isGranted ? 'connected' : 'denied' });
-  return isGranted;
 }
 
 /** Stops imports. The stored values stay. */

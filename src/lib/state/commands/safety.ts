@@ -8,7 +8,7 @@ import {
   updateSafetyPauses,
 } from '@/lib/db/repositories/safety-pauses';
 import { updateSettings } from '@/lib/db/repositories/settings';
-import { listWeekActions, updateWeeklyAction } from '@/lib/db/repositories/weekly-actions';
+import { listActionsOfWeek, updateWeeklyAction } from '@/lib/db/repositories/weekly-actions';
 import { countDaysSince, getWeekStart, parseLocalDate, toLocalDate } from '@/lib/domain/calendar';
 import type { PauseClearReason, SafetyAnswers, SafetyPause } from '@/lib/domain/entities';
 import { isAwaitingDoctor } from '@/lib/domain/safety/safety-status';
@@ -45,7 +45,7 @@ export function recordSafetyAnswers(
     });
   }
   // A doctor visit earlier this week did not cover the new event.
-  const doctorAction = listWeekActions(transaction, getWeekStart(now)).find(
+  const doctorAction = listActionsOfWeek(transaction, getWeekStart(now)).find(
     ({ actionKey }) => actionKey === DOCTOR_ACTION_KEY,
   );
   if (doctorAction)
