@@ -14,6 +14,7 @@ import type {
   UserProfile,
   WeeklyAction,
 } from '@/lib/domain/entities';
+import type { DoctorSummary } from '@/lib/domain/reports/doctor-summary-model';
 import type { UserRecords } from '@/lib/domain/user-records';
 
 /** The default time of every test: a Thursday morning in the week of 2027-01-11. */
@@ -28,6 +29,10 @@ function createId(prefix: string) {
 
 export function getDateDaysAgo(dayCount: number) {
   return subDays(NOW, dayCount);
+}
+
+export function getTimeDaysAgo(dayCount: number) {
+  return getDateDaysAgo(dayCount).getTime();
 }
 
 /** A woman who is 72 at `NOW`. */
@@ -167,3 +172,11 @@ export function buildRecords(overrides: Partial<UserRecords> = {}): UserRecords 
     ...overrides,
   };
 }
+
+export const DOCTOR_SUMMARY: DoctorSummary = {
+  title: 'Health summary',
+  subtitle: 'Age 72',
+  sections: [],
+  citations: [],
+  disclaimer: 'General wellness',
+};

@@ -25,17 +25,13 @@ export async function answerSafetyQuestions(answers: Partial<SafetyAnswers> = {}
     await pressControl('radio', `${SAFETY_QUESTIONS[trigger]} ${answers[trigger] ? 'Yes' : 'No'}`);
 }
 
-export async function answerCheckIn(overrides: Partial<CheckInAnswers> = {}) {
+export async function submitCheckIn(overrides: Partial<CheckInAnswers> = {}) {
   const answers = buildCheckInAnswers(overrides);
   for (const metric of CHECK_IN_METRICS) {
     await pressControl('radio', new RegExp(`^${answers[metric]}`));
     await pressButton('Next');
   }
   await answerSafetyQuestions(answers);
-}
-
-export async function submitCheckIn(overrides: Partial<CheckInAnswers> = {}) {
-  await answerCheckIn(overrides);
   await pressButton('Save check-in');
 }
 

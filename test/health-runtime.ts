@@ -1,11 +1,12 @@
 import type { HealthMetric } from '@/lib/content/taxonomy';
 import { listHealthValues } from '@/lib/db/repositories/health-samples';
 import type { HealthSource } from '@/lib/services/health/health-source';
-import { connectHealthStore } from '@/lib/state/commands/health';
+import { connectHealthStore, saveHealthValues } from '@/lib/state/commands/health';
 import { importHealthSamples } from '@/lib/state/commands/health-import';
 import type { Runtime } from '@/lib/state/runtime';
 
-import { createUser } from './test-runtime';
+import { buildHealthValues } from './builders';
+import { createAssessedUser, createUser } from './test-runtime';
 
 /** A user with the goal "Walk 3 miles" who has pressed Connect. `health` replaces the fake source. */
 export async function createConnectedUser(health?: HealthSource) {
@@ -26,4 +27,12 @@ export async function importMetric(health: HealthSource, metric: HealthMetric) {
   const runtime = await createConnectedUser(health);
   await importHealthSamples(runtime);
   return listStoredValues(runtime, metric);
+}
+
+/** A user whose daily steps dropped from 6,000 to 3,900 in the last 14 days. */
+export async function createUserWithStepDecline(isPro: boolean) {
+  const runtime = await createAssessedUser({ isPro });
+  saveHealthValues(runtime, buildHealthValues('steps', 6000, 70));
+  saveHealthValues(runtime, buildHealthValues('steps', 3900, 14));
+  return runtime;
 }

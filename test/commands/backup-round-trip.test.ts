@@ -47,11 +47,11 @@ function createStep<Input>(
   );
 }
 
-function generateInteger(min: number, max: number) {
+function createIntegerArbitrary(min: number, max: number) {
   return fc.integer({ min, max });
 }
 
-function generateNumber(min: number, max: number) {
+function createNumberArbitrary(min: number, max: number) {
   return fc.double({ min, max, noNaN: true });
 }
 
@@ -61,31 +61,31 @@ const userOptions = fc.record({
   isPro: fc.boolean(),
   presetKeys: fc.subarray([...GOAL_PRESET_KEYS], { minLength: 1, maxLength: MAX_GOAL_COUNT }),
   profile: fc.record({
-    birthYear: generateInteger(1920, 1987),
+    birthYear: createIntegerArbitrary(1920, 1987),
     sex: fc.constantFrom(...SEXES, null),
-    heightCm: fc.option(generateNumber(91, 244)),
-    weightKg: fc.option(generateNumber(25, 300)),
+    heightCm: fc.option(createNumberArbitrary(91, 244)),
+    weightKg: fc.option(createNumberArbitrary(25, 300)),
     units: fc.constantFrom(...UNIT_SYSTEMS),
   }),
 });
 
 const checkResult: fc.Arbitrary<CheckResultInput> = fc.oneof(
-  fc.record({ type: fc.constant('chairStand'), value: fc.option(generateInteger(0, 40)) }),
-  fc.record({ type: fc.constant('balance4'), value: fc.option(generateInteger(0, 4)) }),
-  fc.record({ type: fc.constant('grip'), value: fc.option(generateNumber(1, 90)) }),
+  fc.record({ type: fc.constant('chairStand'), value: fc.option(createIntegerArbitrary(0, 40)) }),
+  fc.record({ type: fc.constant('balance4'), value: fc.option(createIntegerArbitrary(0, 4)) }),
+  fc.record({ type: fc.constant('grip'), value: fc.option(createNumberArbitrary(1, 90)) }),
   fc.record({
     type: fc.constant('singleLeg'),
-    value: generateNumber(0, 60),
-    valueRight: generateNumber(0, 60),
+    value: createNumberArbitrary(0, 60),
+    valueRight: createNumberArbitrary(0, 60),
   }),
 );
 
 const checkInAnswers = fc.record({
-  activityDays: generateInteger(0, 7),
-  strengthSessions: generateInteger(0, 7),
-  sleepQuality: generateInteger(1, 5),
-  social: generateInteger(1, 5),
-  mood: generateInteger(1, 5),
+  activityDays: createIntegerArbitrary(0, 7),
+  strengthSessions: createIntegerArbitrary(0, 7),
+  sleepQuality: createIntegerArbitrary(1, 5),
+  social: createIntegerArbitrary(1, 5),
+  mood: createIntegerArbitrary(1, 5),
 });
 
 const settings = fc.record({
@@ -97,8 +97,8 @@ const settings = fc.record({
     fc.record(
       {
         weekday: fc.constantFrom(...WEEKDAY_INDEXES),
-        hour: generateInteger(0, 23),
-        minute: generateInteger(0, 59),
+        hour: createIntegerArbitrary(0, 23),
+        minute: createIntegerArbitrary(0, 59),
       },
       { noNullPrototype: true },
     ),
@@ -106,7 +106,7 @@ const settings = fc.record({
 });
 
 const step = fc.oneof(
-  createStep(generateInteger(1, 20), advanceDays),
+  createStep(createIntegerArbitrary(1, 20), advanceDays),
   createStep(checkResult, saveCheckResult),
   createStep(checkInAnswers.map(buildCheckInAnswers), saveCheckIn),
   createStep(settings, saveSettings),
@@ -140,7 +140,10 @@ const step = fc.oneof(
     if (goals.length > 1) removeGoal(runtime, goals[index % goals.length].id);
   }),
   createStep(
-    fc.record({ metric: fc.constantFrom(...HEALTH_METRICS), value: generateNumber(0.1, 30_000) }),
+    fc.record({
+      metric: fc.constantFrom(...HEALTH_METRICS),
+      value: createNumberArbitrary(0.1, 30_000),
+    }),
     (runtime, sample) =>
       saveHealthValues(runtime, [
         { ...sample, dayDate: addLocalDays(runtime.store.getState().today, -1) },

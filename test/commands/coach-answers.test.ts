@@ -12,9 +12,9 @@ import { suggestQuestions } from '@/lib/domain/coach/suggest-questions';
 import { isActionAllowed } from '@/lib/domain/safety/eligibility';
 import { logActionToday, markActionDone } from '@/lib/state/commands/actions';
 import { getCoachContext } from '@/lib/state/commands/coach';
-import { saveHealthValues } from '@/lib/state/commands/health';
 import { saveLimitations } from '@/lib/state/commands/settings';
-import { buildHealthValues, buildWeeklyAction } from '@test/builders';
+import { buildWeeklyAction } from '@test/builders';
+import { createUserWithStepDecline } from '@test/health-runtime';
 import {
   advanceDays,
   createAssessedUser,
@@ -43,13 +43,6 @@ function listSuggestionTexts(runtime: TestRuntime, askedTexts: string[] = []) {
 async function createLimitedUser() {
   const runtime = await createAssessedUser({ checks: { chairStand: null, balance4: 1 } });
   saveLimitations(runtime, ['walkingAid', 'knee', 'hip', 'back', 'shoulder']);
-  return runtime;
-}
-
-async function createUserWithStepDecline(isPro: boolean) {
-  const runtime = await createAssessedUser({ isPro });
-  saveHealthValues(runtime, buildHealthValues('steps', 6000, 70));
-  saveHealthValues(runtime, buildHealthValues('steps', 3900, 14));
   return runtime;
 }
 

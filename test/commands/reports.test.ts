@@ -1,19 +1,11 @@
-import type { DoctorSummary } from '@/lib/domain/reports/doctor-summary-model';
 import { FILE_TIMEOUT_MS } from '@/lib/services/files/file-service';
 import { TimeoutError } from '@/lib/services/timeout';
 import { createDoctorPdf } from '@/lib/state/commands/reports';
 import { clearSafetyPause, saveSafetyAnswers } from '@/lib/state/commands/safety';
 import { createRuntime, type Runtime } from '@/lib/state/runtime';
-import { buildCheckInAnswers } from '@test/builders';
+import { buildCheckInAnswers, DOCTOR_SUMMARY } from '@test/builders';
 import { advanceDays, createUser } from '@test/test-runtime';
 
-const SUMMARY: DoctorSummary = {
-  title: 'Health summary',
-  subtitle: 'Age 72',
-  sections: [],
-  citations: [],
-  disclaimer: 'General wellness',
-};
 const UNUSED_TRIAL = { isUsed: false, savedSummary: null };
 
 function getTrialState({ store }: Runtime) {
@@ -24,30 +16,34 @@ function getTrialState({ store }: Runtime) {
 describe('createDoctorPdf', () => {
   it('keeps the used free try and its summary across a restart', async () => {
     const runtime = await createUser();
-    await createDoctorPdf(runtime, SUMMARY);
+    await createDoctorPdf(runtime, DOCTOR_SUMMARY);
     expect(getTrialState(createRuntime(runtime.services))).toEqual({
       isUsed: true,
-      savedSummary: expect.objectContaining(SUMMARY),
+      savedSummary: expect.objectContaining(DOCTOR_SUMMARY),
     });
   });
 
   it('rejects a second summary on the free tier', async () => {
     const runtime = await createUser();
-    await createDoctorPdf(runtime, SUMMARY);
-    await expect(createDoctorPdf(runtime, SUMMARY)).rejects.toThrow('access.doctorPdf is false');
+    await createDoctorPdf(runtime, DOCTOR_SUMMARY);
+    await expect(createDoctorPdf(runtime, DOCTOR_SUMMARY)).rejects.toThrow(
+      'access.doctorPdf is false',
+    );
   });
 
   it('does not use the free try when the render fails', async () => {
     const runtime = await createUser();
     runtime.services.files.mode = 'fail';
-    await expect(createDoctorPdf(runtime, SUMMARY)).rejects.toThrow();
+    await expect(createDoctorPdf(runtime, DOCTOR_SUMMARY)).rejects.toThrow();
     expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
   });
 
   it('does not use the free try when the render times out', async () => {
     const runtime = await createUser();
     runtime.services.files.mode = 'hang';
-    const rejection = expect(createDoctorPdf(runtime, SUMMARY)).rejects.toThrow(TimeoutError);
+    const rejection = expect(createDoctorPdf(runtime, DOCTOR_SUMMARY)).rejects.toThrow(
+      TimeoutError,
+    );
     await jest.advanceTimersByTimeAsync(FILE_TIMEOUT_MS);
     await rejection;
     expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
@@ -55,7 +51,7 @@ describe('createDoctorPdf', () => {
 
   it('does not use the free try of a subscriber', async () => {
     const runtime = await createUser({ isPro: true });
-    await createDoctorPdf(runtime, SUMMARY);
+    await createDoctorPdf(runtime, DOCTOR_SUMMARY);
     expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
   });
 
@@ -67,7 +63,7 @@ describe('createDoctorPdf', () => {
   ])('in region %s renders on %s paper', async (regionCode, expected) => {
     const runtime = await createUser();
     runtime.services.getRegionCode.mockReturnValue(regionCode);
-    const { uri } = await createDoctorPdf(runtime, SUMMARY);
+    const { uri } = await createDoctorPdf(runtime, DOCTOR_SUMMARY);
     expect(runtime.services.files.generatedFiles.get(uri)?.pageSize).toBe(expected);
   });
 });
@@ -75,17 +71,17 @@ describe('createDoctorPdf', () => {
 describe('marking a safety event as a mistake', () => {
   it('deletes a free summary that lists the event, and returns the free try', async () => {
     const runtime = await createUser({ checkIn: { fall: true } });
-    await createDoctorPdf(runtime, SUMMARY);
+    await createDoctorPdf(runtime, DOCTOR_SUMMARY);
     clearSafetyPause(runtime, 'mistake');
     expect(getTrialState(runtime)).toEqual(UNUSED_TRIAL);
   });
 
   it('keeps a free summary from before the event', async () => {
     const runtime = await createUser();
-    await createDoctorPdf(runtime, SUMMARY);
+    await createDoctorPdf(runtime, DOCTOR_SUMMARY);
     advanceDays(runtime, 1);
     saveSafetyAnswers(runtime, buildCheckInAnswers({ fall: true }));
     clearSafetyPause(runtime, 'mistake');
-    expect(getTrialState(runtime)).toMatchObject({ isUsed: true, savedSummary: SUMMARY });
+    expect(getTrialState(runtime)).toMatchObject({ isUsed: true, savedSummary: DOCTOR_SUMMARY });
   });
 });

@@ -16,17 +16,10 @@ import { runScenario } from '@/lib/state/commands/scenario';
 import * as settings from '@/lib/state/commands/settings';
 import * as setup from '@/lib/state/commands/setup';
 import { refreshAppState } from '@/lib/state/runtime';
-import { buildCheckInAnswers, buildHealthValues } from '@test/builders';
+import { buildCheckInAnswers, buildHealthValues, DOCTOR_SUMMARY } from '@test/builders';
 import { createAssessedUser, getUser, readAllTables } from '@test/test-runtime';
 
 const FALL = buildCheckInAnswers({ fall: true });
-const SUMMARY = {
-  title: 'Health summary',
-  subtitle: '',
-  sections: [],
-  citations: [],
-  disclaimer: '',
-};
 
 const getActionKey = ({ actions: [action] }) => action.actionKey;
 const getGoalId = ({ records }) => records.goals[1].id;
@@ -62,7 +55,7 @@ const CASES = [
   [savePlanWeekdays, () => [[0, 2]]],
   [saveEntitlement, () => [{ isPro: true, expiresAt: Date.UTC(2030, 0) }]],
   [runScenario, () => [['strength']]],
-  [createDoctorPdf, () => [SUMMARY]],
+  [createDoctorPdf, () => [DOCTOR_SUMMARY]],
   [
     saveCoachExchange,
     (_, runtime) => [answerSelectedQuestion(runtime, Object.values(QUESTIONS)[0])],

@@ -82,13 +82,21 @@ describe('restoring from Settings', () => {
     expect(readAllTables(runtime)).toEqual(expectedTables);
   });
 
-  it('replaces the data on confirmation', async () => {
+  it('confirms a completed restore', async () => {
     const { runtime } = await openBackup();
 
     await runButtonCommand('Restore from a backup');
     await runButtonCommand('Replace my data');
 
     expect(screen.getByRole('heading', { name: 'Your data is back' })).toBeOnTheScreen();
+  });
+
+  it('replaces the data on confirmation', async () => {
+    const { runtime } = await openBackup();
+
+    await runButtonCommand('Restore from a backup');
+    await runButtonCommand('Replace my data');
+
     expect(runtime.store.getState().profile?.birthYear).toBe(1955);
   });
 

@@ -129,12 +129,19 @@ describe('Coach with a model', () => {
     expect(screen.getByLabelText(INPUT_LABEL)).toBeOnTheScreen();
   });
 
-  it('shows the reply and clears the input', async () => {
+  it('shows the reply', async () => {
     await renderCoach({ mode: 'succeed' });
 
     await sendText('How am I doing?');
 
     expect(screen.getByLabelText(/^Coach: Your results are a starting point/)).toBeOnTheScreen();
+  });
+
+  it('clears the input after sending', async () => {
+    await renderCoach({ mode: 'succeed' });
+
+    await sendText('How am I doing?');
+
     expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('');
   });
 

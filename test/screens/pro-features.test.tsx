@@ -5,6 +5,7 @@ import { savePlanWeekdays } from '@/lib/state/commands/plan';
 import { runScenario } from '@/lib/state/commands/scenario';
 import { setSubscription } from '@dev/samples/reset-install';
 import { buildHealthValues } from '@test/builders';
+import { createUserWithStepDecline } from '@test/health-runtime';
 import { pressButton, pressControl, renderApp } from '@test/render-app';
 import {
   advanceDays,
@@ -37,13 +38,6 @@ describe('Seven-area index', () => {
 
 describe('Health trends', () => {
   const STEP_DECLINE = /^Your daily steps are down\. You averaged 3,900 steps/;
-
-  async function createUserWithStepDecline(isPro: boolean) {
-    const runtime = await createAssessedUser({ isPro });
-    saveHealthValues(runtime, buildHealthValues('steps', 6000, 70));
-    saveHealthValues(runtime, buildHealthValues('steps', 3900, 14));
-    return runtime;
-  }
 
   it.each(['/', '/trends'])('shows a detected change at %s', async (path) => {
     await renderApp(await createUserWithStepDecline(true), path);

@@ -1,14 +1,14 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { ThemeProvider } from '@/lib/theme/theme';
-import { getDateDaysAgo } from '@test/builders';
+import { getTimeDaysAgo } from '@test/builders';
 
 import { HistoryChart } from './history-chart';
 
 /** Renders one point a week up to 2027-01-14, with values that count from 40 to 69 and repeat. */
 function renderChart(pointCount: number, maxGapDays = 7) {
   const points = Array.from({ length: pointCount }, (_, index) => ({
-    time: getDateDaysAgo(7 * (pointCount - 1 - index)).getTime(),
+    time: getTimeDaysAgo(7 * (pointCount - 1 - index)),
     value: 40 + (index % 30),
   }));
   render(

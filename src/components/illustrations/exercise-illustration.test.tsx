@@ -1,13 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 
+import { isExercise } from '@/lib/content/actions/action-definition';
 import { ACTIONS } from '@/lib/content/actions/action-library';
 
 import { ExerciseIllustration } from './exercise-illustration';
 import { EXERCISE_SCENES } from './figure/exercise-scenes';
 
-const EXERCISE_KEYS = ACTIONS.filter((action) => action.safetyLevel !== 'nonExercise').map(
-  (action) => action.key,
-);
+const EXERCISE_KEYS = ACTIONS.filter(isExercise).map((action) => action.key);
 
 describe('ExerciseIllustration', () => {
   it('has a start and end frame for every exercise and for no other action', () => {

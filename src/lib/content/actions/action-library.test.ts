@@ -134,8 +134,12 @@ describe.each(PROGRESSION_KEYS)('progression %s', (progressionKey) => {
     expect(indexes).toEqual([...indexes].sort());
   });
 
-  it('is seated or supported at level 1 and unsupported at level 3', () => {
-    expect(actions.map(isSupportedExercise)).toEqual([true, expect.any(Boolean), false]);
+  it('is seated or supported at level 1', () => {
+    expect(isSupportedExercise(actions[0])).toBe(true);
+  });
+
+  it('is unsupported at level 3', () => {
+    expect(isSupportedExercise(actions[2])).toBe(false);
   });
 });
 

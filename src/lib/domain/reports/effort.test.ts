@@ -15,11 +15,19 @@ function buildActionRecords(...actions: Partial<WeeklyAction>[]) {
 }
 
 describe('summarizeEffort', () => {
-  it('counts a day with an action and a check-in once', () => {
+  describe('for a day with an action and a check-in', () => {
     const records = { ...buildActionRecords({ loggedWeekdays: [3] }), checkIns: [buildCheckIn()] };
-    const { days, recordedDayCount } = summarizeEffort(records, WEEK);
-    expect(days[3]).toEqual({ date: '2027-01-14', categories: ['strength', 'measurement'] });
-    expect(recordedDayCount).toBe(1);
+
+    it('lists both categories', () => {
+      expect(summarizeEffort(records, WEEK).days[3]).toEqual({
+        date: '2027-01-14',
+        categories: ['strength', 'measurement'],
+      });
+    });
+
+    it('counts the day once', () => {
+      expect(summarizeEffort(records, WEEK).recordedDayCount).toBe(1);
+    });
   });
 
   it('omits an action that was never started', () => {

@@ -5,7 +5,7 @@ import {
   buildCheckResult,
   buildRecords,
   buildSafetyPause,
-  getDateDaysAgo,
+  getTimeDaysAgo,
   NOW,
 } from '@test/builders';
 
@@ -25,7 +25,7 @@ function buildCard(
 
 function buildChairStands(previousValue: number, value: number) {
   return [
-    buildCheckResult({ value: previousValue, takenAt: getDateDaysAgo(30).getTime() }),
+    buildCheckResult({ value: previousValue, takenAt: getTimeDaysAgo(30) }),
     buildCheckResult({ value }),
   ];
 }
@@ -50,7 +50,7 @@ describe('buildFamilyCard', () => {
 
   it('counts the 28 days that end today', () => {
     const checkIns = [28, 27, 0].map((dayCount) =>
-      buildCheckIn({ submittedAt: getDateDaysAgo(dayCount).getTime() }),
+      buildCheckIn({ submittedAt: getTimeDaysAgo(dayCount) }),
     );
     expect(buildCard({ checkIns }).effort).toContainEqual({ count: 2, label: 'weekly check-ins' });
   });

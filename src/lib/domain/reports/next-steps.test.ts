@@ -9,7 +9,7 @@ import {
   buildSafetyPause,
   buildSettings,
   buildWeeklyAction,
-  getDateDaysAgo,
+  getTimeDaysAgo,
   NOW,
 } from '@test/builders';
 
@@ -19,7 +19,7 @@ import { getNextSteps } from './next-steps';
 function buildNextSteps(overrides: Partial<UserRecords> = {}) {
   const records = buildRecords({
     settings: buildSettings({ safetyAnsweredAt: NOW.getTime() }),
-    checkResults: [buildCheckResult({ takenAt: getDateDaysAgo(28).getTime() })],
+    checkResults: [buildCheckResult({ takenAt: getTimeDaysAgo(28) })],
     weeklyActions: [buildWeeklyAction({ actionKey: 'sit-to-stand', loggedWeekdays: [0] })],
     ...overrides,
   });

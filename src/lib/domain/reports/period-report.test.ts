@@ -5,7 +5,7 @@ import {
   buildHealthValues,
   buildRecords,
   buildSafetyPause,
-  getDateDaysAgo,
+  getTimeDaysAgo,
 } from '@test/builders';
 
 import { buildPeriodReport, hasChangeData, type PeriodRecords } from './period-report';
@@ -22,10 +22,6 @@ function buildReport(
     today: TODAY,
     canSeeHealthTrends,
   });
-}
-
-function getTimeDaysAgo(dayCount: number) {
-  return getDateDaysAgo(dayCount).getTime();
 }
 
 function buildMindScore(

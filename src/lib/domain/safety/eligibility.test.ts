@@ -6,7 +6,7 @@ import {
   buildRecords,
   buildSafetyPause,
   buildSettings,
-  getDateDaysAgo,
+  getTimeDaysAgo,
   NOW,
 } from '@test/builders';
 
@@ -21,7 +21,7 @@ function buildStatus({
   safetyPauses = [],
   resultAgeDays = 0,
 }) {
-  const takenAt = getDateDaysAgo(resultAgeDays).getTime();
+  const takenAt = getTimeDaysAgo(resultAgeDays);
   const records = buildRecords({
     settings: buildSettings({ safetyAnsweredAt: NOW.getTime(), ...settings }),
     checkResults: [
@@ -35,7 +35,7 @@ function buildStatus({
 }
 
 function buildClearedEvent(dayCount, trigger = 'fall', clearReason = 'feelWell') {
-  const time = getDateDaysAgo(dayCount).getTime();
+  const time = getTimeDaysAgo(dayCount);
   return {
     safetyPauses: [buildSafetyPause({ trigger, startedAt: time, clearedAt: time, clearReason })],
   };

@@ -7,7 +7,7 @@ import {
   buildProfile,
   buildRecords,
   buildSafetyPause,
-  getDateDaysAgo,
+  getTimeDaysAgo,
   NOW,
 } from '@test/builders';
 
@@ -16,9 +16,9 @@ import { evaluateUser } from './evaluate-user';
 const evaluateRecords = (overrides) => evaluateUser(buildRecords(overrides), NOW);
 const getProjection = (overrides) => evaluateRecords(overrides).trajectories[0].projection;
 const buildResult = (type, value, dayCount = 0) =>
-  buildCheckResult({ type, value, takenAt: getDateDaysAgo(dayCount).getTime() });
+  buildCheckResult({ type, value, takenAt: getTimeDaysAgo(dayCount) });
 const buildPastCheckIn = (dayCount, answers) =>
-  buildCheckIn({ submittedAt: getDateDaysAgo(dayCount).getTime(), ...answers });
+  buildCheckIn({ submittedAt: getTimeDaysAgo(dayCount), ...answers });
 
 describe('inputs', () => {
   it.each([
@@ -92,7 +92,7 @@ it('weights the chair stand twice as much as grip', () => {
 
 it('lowers Protect by 15 for each fall in the last 26 weeks', () => {
   const safetyPauses = [182, 181, 3].map((dayCount) =>
-    buildSafetyPause({ startedAt: getDateDaysAgo(dayCount).getTime() }),
+    buildSafetyPause({ startedAt: getTimeDaysAgo(dayCount) }),
   );
   expect(
     evaluateRecords({ checkResults: [buildResult('balance4', 4)], safetyPauses }).index.protect,

@@ -9,7 +9,7 @@ import {
   buildRecords,
   buildSafetyPause,
   buildSettings,
-  getDateDaysAgo,
+  getTimeDaysAgo,
   NOW,
 } from '@test/builders';
 
@@ -79,14 +79,14 @@ describe('buildDoctorSummary', () => {
 });
 
 describe('the safety section', () => {
-  const oldTime = getDateDaysAgo(400).getTime();
+  const oldTime = getTimeDaysAgo(400);
   const oldEvent = { startedAt: oldTime, clearedAt: oldTime, clearReason: 'feelWell' } as const;
 
   it('dates each event, newest first', () => {
     const clearedEvent = buildSafetyPause({
       trigger: 'fainting',
-      startedAt: getDateDaysAgo(10).getTime(),
-      clearedAt: getDateDaysAgo(8).getTime(),
+      startedAt: getTimeDaysAgo(10),
+      clearedAt: getTimeDaysAgo(8),
       clearReason: 'spokeToDoctor',
     });
     const summary = buildSummary({ safetyPauses: [clearedEvent, buildSafetyPause()] });
