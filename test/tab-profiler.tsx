@@ -11,19 +11,14 @@ export const TAB_FILES = {
   Reports: 'reports',
 };
 
-/** Renders the app and records, by tab label, the render time of each commit inside that tab. */
+/** Renders the app and counts, by tab label, the commits inside that tab. */
 export async function renderProfiledApp(seed: { services: TestServices }, initialUrl: string) {
-  const commitDurations = Object.fromEntries(
-    Object.keys(TAB_FILES).map((label) => [label, [] as number[]]),
-  );
+  const commitCounts = Object.fromEntries(Object.keys(TAB_FILES).map((label) => [label, 0]));
   const routeOverrides = Object.entries(TAB_FILES).map(([label, file]) => {
     const TabScreen = jest.requireActual(`@/app/(main)/(tabs)/${file}`).default;
     function ProfiledTab() {
       return (
-        <Profiler
-          id={label}
-          onRender={(_id, _phase, duration) => commitDurations[label].push(duration)}
-        >
+        <Profiler id={label} onRender={() => (commitCounts[label] += 1)}>
           <TabScreen />
         </Profiler>
       );
@@ -32,7 +27,7 @@ export async function renderProfiledApp(seed: { services: TestServices }, initia
   });
   return {
     ...(await renderApp(seed, initialUrl, Object.fromEntries(routeOverrides))),
-    commitDurations,
+    commitCounts,
   };
 }
 

@@ -50,5 +50,11 @@ export const SAMPLE_USERS: Record<SampleKey, SampleUser> = {
     checkValues: { chairStand: [9, 8], balance4: [3, 2] },
     hasFallen: true,
   },
-  decade: { ...PRO_USER, label: '10 years, Pro', age: 74, weekCount: 520 },
+  decade: {
+    ...PRO_USER,
+    label: '10 years, Pro',
+    age: 74,
+    presetKeys: [...PRO_USER.presetKeys, 'stairs', 'independence'],
+    weekCount: 520,
+  },
 };

@@ -29,19 +29,19 @@ describe.each(Object.keys(TAB_FILES))('the %s tab', (label) => {
 
   it('opens in 1 or 2 commits', async () => {
     await openTab(label);
-    expect([1, 2]).toContain(app.commitDurations[label].length);
+    expect([1, 2]).toContain(app.commitCounts[label]);
   });
 
   it('is shown again without a query or a commit', async () => {
     await openTab(label);
-    const commitCount = app.commitDurations[label].length;
+    const commitCount = app.commitCounts[label];
     app.services.sqlLogger.logQuery = jest.fn();
 
     await openTab(getOtherTab(label).label);
     await openTab(label);
 
     expect(app.services.sqlLogger.logQuery).not.toHaveBeenCalled();
-    expect(app.commitDurations[label]).toHaveLength(commitCount);
+    expect(app.commitCounts[label]).toBe(commitCount);
   });
 });
 
