@@ -83,7 +83,7 @@ describe('restoring from Settings', () => {
   });
 
   it('confirms a completed restore', async () => {
-    const { runtime } = await openBackup();
+    await openBackup();
 
     await runButtonCommand('Restore from a backup');
     await runButtonCommand('Replace my data');
