@@ -2,6 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import { FREE_ENTITLEMENT } from '@/lib/domain/access';
 
+import { tryReadEntitlement } from './entitlement-store';
 import { secureEntitlementStore } from './secure-entitlement-store';
 
 jest.mock('expo-secure-store', () => ({ getItem: jest.fn(), setItem: jest.fn() }));
@@ -28,18 +29,27 @@ it.each([null, '{"isPro":'])('returns null when the stored value is %p', (json) 
   expect(secureEntitlementStore.read()).toBeNull();
 });
 
-it.each(['scenarioTrialUsed', 'doctorPdfTrialUsed'] as const)('never resets %s', (field) => {
-  secureEntitlementStore.write({ ...FREE_ENTITLEMENT, [field]: true });
-
-  secureEntitlementStore.write(FREE_ENTITLEMENT);
-
-  expect(secureEntitlementStore.read()?.[field]).toBe(true);
-});
-
-it('throws instead of overwriting a record that it cannot read', () => {
-  jest.mocked(SecureStore.getItem).mockImplementation(() => {
-    throw new Error('keychain is locked');
+describe('after a failed read', () => {
+  beforeEach(() => {
+    jest.mocked(SecureStore.getItem).mockImplementationOnce(() => {
+      throw new Error('keychain is locked');
+    });
+    tryReadEntitlement(secureEntitlementStore);
   });
 
-  expect(() => secureEntitlementStore.write(FREE_ENTITLEMENT)).toThrow('keychain is locked');
+  it.each(['scenarioTrialUsed', 'doctorPdfTrialUsed'] as const)('never resets %s', (field) => {
+    secureEntitlementStore.write({ ...FREE_ENTITLEMENT, [field]: true });
+
+    secureEntitlementStore.write(FREE_ENTITLEMENT);
+
+    expect(secureEntitlementStore.read()?.[field]).toBe(true);
+  });
+
+  it('throws instead of overwriting a record that it cannot read', () => {
+    jest.mocked(SecureStore.getItem).mockImplementation(() => {
+      throw new Error('keychain is locked');
+    });
+
+    expect(() => secureEntitlementStore.write(FREE_ENTITLEMENT)).toThrow('keychain is locked');
+  });
 });
