@@ -1,11 +1,10 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
-import { openDatabaseSync } from 'expo-sqlite';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { createId } from '@/lib/services/create-id';
 import { createNativeCueService } from '@/lib/services/cues/native-cue-service';
 import { createNativeDeviceServices } from '@/lib/services/device/native-device-services';
 import { nativeFileService } from '@/lib/services/files/native-file-service';
+import { openNativeDatabase } from '@/lib/services/open-native-database';
 import { NativeTimePicker } from '@/lib/services/reminders/native-time-picker';
 import type { Services } from '@/lib/services/services';
 import { createRuntime } from '@/lib/state/runtime';
@@ -31,7 +30,7 @@ export interface DevSetup extends DevEnvironment {
 }
 
 const PHONE_ENVIRONMENT: DevEnvironment = {
-  services: { openDatabase: () => drizzle(openDatabaseSync('preview.db')) },
+  services: { openDatabase: () => openNativeDatabase('preview.db') },
   persistState: () => Promise.resolve(),
   showsMenu: true,
 };
@@ -45,6 +44,7 @@ export async function createDevSetup(): Promise<DevSetup> {
     ...createNativeDeviceServices(),
     createId,
     cues: createNativeCueService(),
+    MagicTapView: View,
     TimePicker: NativeTimePicker,
     ...fakes,
     ...environment.services,

@@ -1,4 +1,5 @@
 import { drizzle } from 'drizzle-orm/sql-js';
+import { View } from 'react-native';
 import initSqlJs from 'sql.js';
 
 import { createSharedFakes } from '@dev/fake-services';
@@ -29,6 +30,7 @@ export async function createTestServices(databaseBytes?: Uint8Array) {
     sqlLogger,
     openDatabase: injectStorageFaults(() => drizzle(sqlite, { logger: sqlLogger }), fakes.storage),
     createId: () => `${idPrefix}-${++idCount}`,
+    MagicTapView: View,
     TimePicker: FakeTimePicker,
     cues: { speak: jest.fn(), playTone: jest.fn(), stop: jest.fn() },
     getRegionCode: jest.fn((): string | null => 'US'),

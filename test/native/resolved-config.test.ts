@@ -134,3 +134,13 @@ describe('Android', () => {
     expect(findLinkedModule('android', 'expo-widgets')).toBeUndefined();
   });
 });
+
+it('keeps the Android activity when the text size changes', () => {
+  expect(application.activity[0].$['android:configChanges'].split('|')).toContain('fontScale');
+});
+
+it('links the Magic Tap module on iOS', () => {
+  expect(JSON.stringify(findLinkedModule('apple', 'spryway-magic-tap'))).toContain(
+    'SprywayMagicTapModule',
+  );
+});

@@ -27,7 +27,7 @@ import { TrialTimer } from './trial-timer';
 const ILLUSTRATION_MIN_WINDOW_HEIGHT = 800;
 
 export function TimingStep({ state, dispatch, navigationBar }: RunnerStepProps): ReactNode {
-  const { clock } = useServices();
+  const { clock, MagicTapView } = useServices();
   const { isLargeText } = useTheme();
   const { height } = useWindowDimensions();
   const spokenCuesEnabled = useAppState(({ settings }) => settings.spokenCuesEnabled);
@@ -74,7 +74,7 @@ export function TimingStep({ state, dispatch, navigationBar }: RunnerStepProps):
   );
 
   return (
-    <View onMagicTap={endEarly} style={styles.fill}>
+    <MagicTapView onActivate={endEarly} style={styles.fill}>
       {isLargeText ? (
         // Only the essentials, so that the buttons stay within reach without scrolling.
         <ScreenFrame footer={footer}>
@@ -97,7 +97,7 @@ export function TimingStep({ state, dispatch, navigationBar }: RunnerStepProps):
           </Row>
         </Screen>
       )}
-    </View>
+    </MagicTapView>
   );
 }
 

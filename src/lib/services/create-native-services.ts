@@ -1,6 +1,3 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
-import { openDatabaseSync } from 'expo-sqlite';
-
 import { nativeBillingService } from './billing/native-billing-service';
 import { createId } from './create-id';
 import { createNativeCueService } from './cues/native-cue-service';
@@ -9,6 +6,8 @@ import { secureEntitlementStore } from './entitlement/secure-entitlement-store';
 import { nativeExplainer } from './explainer/native-explainer';
 import { nativeFileService } from './files/native-file-service';
 import { nativeHealthSource } from './health/native-health-source';
+import { NativeMagicTapView } from './magic-tap/native-magic-tap-view';
+import { openNativeDatabase } from './open-native-database';
 import { createNativeReminderService } from './reminders/native-reminder-service';
 import { NativeTimePicker } from './reminders/native-time-picker';
 import type { Services } from './services';
@@ -17,7 +16,7 @@ import { createNativeWidgetService } from './widgets/native-widget-service';
 export function createNativeServices(): Services {
   return {
     ...createNativeDeviceServices(),
-    openDatabase: () => drizzle(openDatabaseSync('spryway.db')),
+    openDatabase: () => openNativeDatabase('spryway.db'),
     clock: { getNow: () => new Date() },
     createId,
     billing: nativeBillingService,
@@ -28,6 +27,7 @@ export function createNativeServices(): Services {
     health: nativeHealthSource,
     reminders: createNativeReminderService(),
     widgets: createNativeWidgetService(),
+    MagicTapView: NativeMagicTapView,
     TimePicker: NativeTimePicker,
   };
 }

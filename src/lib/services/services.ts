@@ -7,6 +7,7 @@ import type { EntitlementStore } from './entitlement/entitlement-store';
 import type { ExplainerService } from './explainer/explainer-service';
 import type { FileService } from './files/file-service';
 import type { HealthSource } from './health/health-source';
+import type { MagicTapComponent } from './magic-tap/magic-tap-view';
 import type { ReminderService } from './reminders/reminder-service';
 import type { TimePickerComponent } from './reminders/time-picker';
 import type { WidgetService } from './widgets/widget-service';
@@ -25,5 +26,6 @@ export interface Services extends DeviceServices {
   health: HealthSource;
   reminders: ReminderService;
   widgets: WidgetService;
+  MagicTapView: MagicTapComponent;
   TimePicker: TimePickerComponent;
 }

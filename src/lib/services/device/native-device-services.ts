@@ -35,9 +35,10 @@ export function createNativeDeviceServices(): DeviceServices {
       focus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
     },
     subscribeToAppState: (listener) => {
-      const subscription = AppState.addEventListener('change', (state) =>
-        listener(state === 'active'),
-      );
+      const subscription = AppState.addEventListener('change', (state) => {
+        // iOS is "inactive" under Control Center or a system alert, while the app keeps running.
+        if (state !== 'inactive') listener(state === 'active');
+      });
       return () => subscription.remove();
     },
   };

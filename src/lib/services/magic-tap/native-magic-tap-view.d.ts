@@ -1,0 +1,3 @@
+import type { MagicTapComponent } from './magic-tap-view';
+
+export declare const NativeMagicTapView: MagicTapComponent;
