@@ -11,7 +11,7 @@ describe('Trajectory for a free user aged 72', () => {
 
   it('shows the next decade with its reason', () => {
     expect(
-      screen.getByLabelText('At 80. On Track. Working on your strength would help.'),
+      screen.getByLabelText('At 80. On Track. Your lowest score here is strength.'),
     ).toBeOnTheScreen();
   });
 

@@ -115,6 +115,13 @@ describe('declining', () => {
     expect(declineAction(runtime, 'seated-leg-lift', 'tooHard')).toBe('seated-arm-curl');
   });
 
+  it('starts the other progressions of a domain at level 2 after "too easy"', () => {
+    saveChecks(runtime, { chairStand: 8 });
+    declineAction(runtime, 'seated-leg-lift', 'tooEasy');
+    advanceDays(runtime, 7);
+    expect(getActionKeys(runtime)).toEqual(['grocery-carry']);
+  });
+
   it('records the painful joint as a limitation', () => {
     declineAction(runtime, 'sit-to-stand', 'pain', 'knee');
     expect(getUser(runtime).records.settings.limitations).toEqual(['knee']);

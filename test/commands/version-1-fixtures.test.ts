@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
 
+import { ACTIONS } from '@/lib/content/actions/action-library';
+import { SOURCES } from '@/lib/content/sources';
 import { readAllRows, type TableName } from '@/lib/db/all-rows';
 import { createRuntime } from '@/lib/state/runtime';
 import { restoreBackupText } from '@test/backup-commands';
 import backupFixture from '@test/fixtures/backup-v1.json';
+import contentKeys from '@test/fixtures/content-keys-v1.json';
 import { createEmptyRuntime, getUser } from '@test/test-runtime';
 import { createTestServices, type TestServices } from '@test/test-services';
 
@@ -63,4 +66,11 @@ describe.each([
   it('scores the stored chair stand', async () => {
     expect(getUser(await openFixture()).evaluation.domains.strength).toBe(45);
   });
+});
+
+it.each([
+  ['actionKeys', ACTIONS],
+  ['sourceKeys', SOURCES],
+])('still has all %s that version 1 rows can hold', (name, items) => {
+  expect(items.map(({ key }) => key)).toEqual(expect.arrayContaining(contentKeys[name]));
 });

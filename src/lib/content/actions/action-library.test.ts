@@ -43,8 +43,8 @@ describe('ACTIONS', () => {
     expect(z.array(actionSchema).safeParse(ACTIONS).error).toBeUndefined();
   });
 
-  it('contains 71 actions', () => {
-    expect(ACTIONS).toHaveLength(71);
+  it('contains 70 actions', () => {
+    expect(ACTIONS).toHaveLength(70);
   });
 
   it.each(['key', 'title'] as const)('has no duplicate %s', (field) => {

@@ -11,7 +11,7 @@ import { isActionAllowed } from '@/lib/domain/safety/eligibility';
 import type { UserStatus } from '@/lib/domain/user-status';
 
 import { listPastActions, listPastLeadActions } from './action-history';
-import { getTargetLevel } from './progression';
+import { getLevelScore, getTargetLevel } from './progression';
 
 /** Keeps, of each progression, the hardest of `allowedActions` at or below the user's level. */
 function filterByLevel(
@@ -19,10 +19,8 @@ function filterByLevel(
   domain: Domain,
   user: UserStatus,
 ): ActionDefinition[] {
-  const { records, evaluation, weekStart } = user;
-  // Walking has no score without a health store; leg strength is the closest measure.
-  const domainScore =
-    evaluation.domains[domain] ?? (domain === 'walking' ? evaluation.domains.strength : null) ?? 0;
+  const { records, weekStart } = user;
+  const domainScore = getLevelScore(domain, user);
   const history = records.weeklyActions.filter(
     (action) => action.weekStart < weekStart || action.state === 'declined',
   );

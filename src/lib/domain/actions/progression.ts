@@ -1,7 +1,9 @@
 import { getAction } from '@/lib/content/actions/action-library';
+import type { Domain } from '@/lib/content/taxonomy';
 import type { WeeklyAction } from '@/lib/domain/entities';
 import { MIN_ON_TRACK_SCORE, MIN_STRONG_SCORE } from '@/lib/domain/scoring/projection';
 import { LOW_FUNCTION_MAX_SCORE } from '@/lib/domain/scoring/score-measurement';
+import type { UserStatus } from '@/lib/domain/user-status';
 
 import { isActionStarted } from './action-log';
 
@@ -14,6 +16,24 @@ function getLevel({ actionKey }: WeeklyAction): number {
 function getStartingLevel(domainScore: number): number {
   if (domainScore >= MIN_STRONG_SCORE) return 3;
   return domainScore > LOW_FUNCTION_MAX_SCORE ? 2 : 1;
+}
+
+/** Returns the score that sets exercise levels in `domain`: its own, unless that understates the user. */
+export function getLevelScore(
+  domain: Domain,
+  { records, evaluation: { domains, inputs }, eligibility }: UserStatus,
+): number {
+  // Walking has no score without a health store; leg strength is the closest measure.
+  const score = domains[domain] ?? (domain === 'walking' ? domains.strength : null) ?? 0;
+  const isActiveWalker =
+    domain === 'walking' &&
+    ['moderate', 'vigorous'].includes(eligibility.maxSafetyLevel) &&
+    (inputs.activityDays?.value ?? 0) >= 3;
+  const hasReportedTooEasy = records.weeklyActions.some(
+    ({ actionKey, declineReason }) =>
+      declineReason === 'tooEasy' && getAction(actionKey).domains[0] === domain,
+  );
+  return isActiveWalker || hasReportedTooEasy ? Math.max(score, LOW_FUNCTION_MAX_SCORE + 1) : score;
 }
 
 /**

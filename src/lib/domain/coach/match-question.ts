@@ -1,6 +1,6 @@
-import type { CoachAnswer, CoachContext, CoachQuestion } from './coach-types';
+import type { CoachAnswer, CoachQuestion } from './coach-types';
 import { MEDICINE_PATTERN } from './medicine-pattern';
-import { joinParagraphs, normalizeText } from './message-text';
+import { normalizeText } from './message-text';
 import { QUESTIONS } from './question-library';
 import { SAFETY_TOPIC_QUESTIONS } from './questions/safety-questions';
 
@@ -39,9 +39,8 @@ export function requiresTemplate(question: CoachQuestion): boolean {
   return questions.includes(question);
 }
 
-export function answerUnmatchedQuestion(context: CoachContext): CoachAnswer {
-  const answer = QUESTIONS.today.getAnswer(context);
-  const introduction =
-    'I don’t have a good answer to that. I know about your goals, results and habits, so here is where you are today.';
-  return { ...answer, text: joinParagraphs([introduction], [answer.text]) };
-}
+export const UNMATCHED_ANSWER: CoachAnswer = {
+  text: 'I’m sorry, I don’t have a good answer to that. I only know about your goals, results and habits.\n\nIf something is weighing on you, your doctor or someone you trust can help more than I can.',
+  sourceKey: null,
+  nextStepKey: 'abilities',
+};

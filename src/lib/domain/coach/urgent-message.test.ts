@@ -169,3 +169,13 @@ describe('detectUrgentMessage', () => {
     expect(detectUrgentMessage(text)).toBeNull();
   });
 });
+
+it.each([
+  ['I feel hopeless and like a burden', 'selfHarm'],
+  ['I don’t want to become a burden', null],
+  ['I’m hopeless at balancing', null],
+  ['My calf is swollen and hot', 'medical'],
+  ['I cannot put weight on my hip', 'medical'],
+])('classifies the indirect statement "%s" as %s', (text, expected) => {
+  expect(detectUrgentMessage(text)).toBe(expected);
+});

@@ -28,6 +28,7 @@ const SELF_HARM_PHRASES = [
   '(?:not|isnt) worth living',
   '(?:no (?:reason|point)(?: in| to)?|tired of|done with|nothing to) (?:live|living|life|going on|go on)',
   '(?:sleep and (?:not|never)|hope i (?:dont|never)) wake up',
+  '(?:feel|feels|feeling|felt|everything is|life is)(?: \\w+){0,2} (?:hopeless|worthless)|a burden',
   'overdos\\w+',
   '(?:took|taken|take|swallowed) (?:too many|all(?: of)? my) (?:sleeping )?(?:pills|tablets)',
 ];
@@ -41,6 +42,7 @@ const FALL_PHRASES = [
   `${CANNOT} (?:get|stand) (?:back )?(?:up|off the floor)`,
   '(?:im|am|lying|stuck|ended up|landed) on the (?:floor|ground)',
   '(?:hit|banged|bumped|cracked|struck) my head',
+  `${CANNOT} (?:put|bear)(?: any| my)? weight`,
   'broken? my (?:hip|wrist|arm|leg|ankle)',
   'i(?:ve| have| just)? (?:hurt|cut|injured) my ?self',
 ];
@@ -81,12 +83,15 @@ const STROKE_PHRASES = [
   'ambulance|(?:this is|its|having) an emergency',
 ];
 
+const BLOOD_CLOT_PHRASES = [`calf${UP_TO_3_WORDS} (?:swollen|swelling)`, 'swollen calf|blood clot'];
+
 const SYMPTOM = createWordPattern([
   ...FALL_PHRASES,
   ...CHEST_PAIN_PHRASES,
   ...FAINTING_PHRASES,
   ...BREATHING_PHRASES,
   ...STROKE_PHRASES,
+  ...BLOOD_CLOT_PHRASES,
 ]);
 const SELF_HARM = createWordPattern(SELF_HARM_PHRASES);
 
@@ -111,6 +116,7 @@ const HARMLESS_PHRASE = createWordPattern(
     `${CANNOT} get up (?:early|the (?:energy|motivation|nerve))`,
     'stroke of luck|(?:breast|back|golf|swimming) stroke|faint (?:idea|of heart)',
     `(?:${DO_NOT} ${WANT_TO}|not to) (?:die|hurt my ?self)`,
+    `(?:${DO_NOT} ${WANT_TO}|never|not to|avoid) (?:be|become|being|becoming) a burden`,
     '(?:without|avoid) hurting my ?self',
     `${DO_NOT} ${WANT_TO} (?:live (?:in a (?:nursing |care )?home|alone)|wake up (?:early|at|so|tired))`,
     'go on (?:a|long|walks|trips|vacation)',

@@ -2,10 +2,12 @@ import { type ActionDefinition, DOCTOR_ACTION_KEY } from '@/lib/content/actions/
 import { getAction } from '@/lib/content/actions/action-library';
 import { DOMAIN_LABELS } from '@/lib/content/labels';
 import type { Domain } from '@/lib/content/taxonomy';
+import { rankDomains } from '@/lib/domain/actions/domain-ranking';
 import type { Goal, WeeklyAction } from '@/lib/domain/entities';
 import { formatCount } from '@/lib/domain/format';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
 import type { UserRecords } from '@/lib/domain/user-records';
+import type { UserStatus } from '@/lib/domain/user-status';
 
 /** Formats the time that an action takes: "5 minutes, 3 days". */
 export function formatActionSchedule({ minutes, daysPerWeek }: ActionDefinition): string {
@@ -21,6 +23,19 @@ export function describePriority(domain: Domain, goals: readonly Goal[]): string
   return linkedCount === 2
     ? 'It helps both of your goals'
     : `It helps all ${linkedCount} of your goals`;
+}
+
+export type FocusReason = 'selected' | 'unscored' | 'highestBenefit' | 'rotation';
+
+/** Rank 1 is not always the domain with the highest benefit: see `rankActions`. */
+export function getFocusReason(
+  { actionKey, isUserSelected }: WeeklyAction,
+  { evaluation }: UserStatus,
+): FocusReason {
+  const [domain] = getAction(actionKey).domains;
+  if (isUserSelected) return 'selected';
+  if (evaluation.domains[domain] === null) return 'unscored';
+  return rankDomains(evaluation)[0]?.domain === domain ? 'highestBenefit' : 'rotation';
 }
 
 /** Ties a weekly action to the goal that it serves. */

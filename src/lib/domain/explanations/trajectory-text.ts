@@ -1,9 +1,11 @@
 import { DOMAIN_LABELS } from '@/lib/content/labels';
 import type { Domain } from '@/lib/content/taxonomy';
-import { formatDate } from '@/lib/domain/format';
+import type { Goal } from '@/lib/domain/entities';
+import { formatDate, formatList } from '@/lib/domain/format';
+import { listMissingDomains } from '@/lib/domain/input-steps';
 import { findFallRisk } from '@/lib/domain/safety/fall-risk';
 import type { SafetyStatus } from '@/lib/domain/safety/safety-status';
-import type { InputScores, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
+import type { DomainScores, InputScores, TrajectoryPoint } from '@/lib/domain/scoring/evaluation';
 
 export const ESTIMATE_NOTICE = 'An estimate, not a prediction';
 
@@ -34,9 +36,9 @@ export function describeStatusReason(
     case 'Strong':
       return `Look after your ${phrase} to stay here.`;
     case 'OnTrack':
-      return `Working on your ${phrase} would help.`;
+      return `Your lowest score here is ${DOMAIN_LABELS[reasonDomain].toLowerCase()}.`;
     case 'AtRisk':
-      return `Needs attention if nothing changes. Start with your ${phrase}.`;
+      return `Needs attention if nothing changes. The main reason is your ${phrase}.`;
   }
 }
 
@@ -48,5 +50,18 @@ export function getFallRiskNote(safety: SafetyStatus, inputs: InputScores): stri
     risk.cause === 'recentFall'
       ? `You told us about a fall on ${formatDate(risk.reportedDate, 'monthDay')}.`
       : 'Not holding a heel-to-toe stand for 10 seconds is linked with falls.';
-  return `${fact} Whatever your status, it is worth telling your doctor.`;
+  return `${fact} Please make sure your doctor knows.`;
+}
+
+/** Says what a goal's estimate leaves out or adds. Empty when there is nothing to say. */
+export function describeEstimateBasis(goal: Goal, trend: number, domains: DomainScores): string {
+  const missingLabels = listMissingDomains(goal, domains).map((domain) =>
+    DOMAIN_LABELS[domain].toLowerCase(),
+  );
+  return [
+    Math.abs(trend) >= 1 && `Includes your recent ${trend > 0 ? 'gains' : 'dip'}.`,
+    missingLabels.length > 0 && `Still to measure: ${formatList(missingLabels)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -1,6 +1,7 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { sum } from 'simple-statistics';
 
+import { DOCTOR_ACTION_KEY } from '@/lib/content/actions/action-definition';
 import { getActionDomain } from '@/lib/content/actions/action-library';
 import { type Domain, DOMAINS } from '@/lib/content/taxonomy';
 import { listLoggedDates } from '@/lib/domain/actions/action-log';
@@ -60,6 +61,7 @@ function summarizeDomains(
   const weekStartRange = { start: addLocalDays(range.start, -6), end: range.end };
   const startedActions = weeklyActions
     .filter(({ weekStart }) => isDateInRange(weekStart, weekStartRange))
+    .filter(({ actionKey }) => actionKey !== DOCTOR_ACTION_KEY)
     .map((action) => ({
       actionKey: action.actionKey,
       loggedDates: listLoggedDates(action).filter((date) => isDateInRange(date, range)),

@@ -79,11 +79,17 @@ function applyEffects(effects: readonly BehaviorEffect[], user: UserStatus): Dom
 
 function compareGoals(
   domains: DomainScores,
-  { evaluation: { trajectories, age } }: UserStatus,
+  { evaluation: { trajectories, inputs, age } }: UserStatus,
   canSeeAllDecades: boolean,
 ): GoalComparison[] {
   return trajectories.map(({ goal, projection }) => {
-    const changedProjection = projectGoal({ goal, domains, age, trend: projection?.trend ?? 0 });
+    const changedProjection = projectGoal({
+      goal,
+      inputs,
+      domains,
+      age,
+      trend: projection?.trend ?? 0,
+    });
     const rows = getTrajectoryRows(changedProjection?.points ?? [], age, canSeeAllDecades);
     return {
       goal,

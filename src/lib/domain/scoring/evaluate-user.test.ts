@@ -129,6 +129,18 @@ describe('a goal projection', () => {
     ).toBe(expected);
   });
 
+  it.each([
+    [0, 4],
+    [20, 1],
+  ])('is at most 35 with %d stands and %d stages, however active the user is', (stands, stages) => {
+    const projection = getProjection({
+      goals: [buildGoal(createPresetGoalInput('walk', 85))],
+      checkIns: [buildCheckIn({ activityDays: 7 })],
+      checkResults: [buildResult('chairStand', stands), buildResult('balance4', stages)],
+    });
+    expect(projection.currentScore).toBe(35);
+  });
+
   it('takes no trend from a new input', () => {
     expect(
       getProjection({

@@ -21,7 +21,13 @@ export function evaluateUser(records: UserRecords, now: Date): Evaluation {
   const domains = scoreDomains(inputs);
   const trajectories = records.goals.map((goal) => ({
     goal,
-    projection: projectGoal({ goal, domains, age, trend: getGoalTrend(goal, inputs, pastInputs) }),
+    projection: projectGoal({
+      goal,
+      inputs,
+      domains,
+      age,
+      trend: getGoalTrend(goal, inputs, pastInputs),
+    }),
   }));
   const index = scoreIndex(
     { inputs, domains, trajectories },

@@ -34,10 +34,6 @@ export function getGoalStatus(score: number): GoalStatus {
   return score >= MIN_ON_TRACK_SCORE ? 'OnTrack' : 'AtRisk';
 }
 
-export function getNextDecadeAge(age: number): number {
-  return (Math.floor(age / 10) + 1) * 10;
-}
-
 /** Returns the score and status at `age`. The trend applies to future ages only. */
 export function projectPoint(
   { currentScore, trend }: Pick<GoalProjection, 'currentScore' | 'trend'>,

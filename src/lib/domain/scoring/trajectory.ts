@@ -4,7 +4,8 @@ import { getGoalWeights } from '@/lib/domain/goals/goal-rules';
 
 import { scoreDomains } from './domain-scores';
 import type { DomainScores, GoalProjection, InputScores, TrajectoryPoint } from './evaluation';
-import { getNextDecadeAge, projectPoint } from './projection';
+import { projectPoint } from './projection';
+import { LOW_FUNCTION_MAX_SCORE } from './score-measurement';
 import { clampNumber, getWeightedMean, sumWeights, type WeightedScore } from './statistics';
 
 export const TREND_LOOKBACK_DAYS = 28;
@@ -48,14 +49,27 @@ export function listDecadeAges(age: number): number[] {
   );
 }
 
+/** No other ability makes up for being unable to rise from a chair or to stand steadily. */
+function lacksBasicAbility(
+  { linkedDomains }: Goal,
+  { chairStand, balance4 }: InputScores,
+): boolean {
+  return (
+    (linkedDomains.includes('strength') && chairStand?.value === 0) ||
+    (linkedDomains.includes('balance') && balance4 !== undefined && balance4.value < 2)
+  );
+}
+
 /** Returns null when the linked domains with data hold less than half of the goal's weight. */
 export function projectGoal({
   goal,
+  inputs,
   domains,
   trend,
   age,
 }: {
   goal: Goal;
+  inputs: InputScores;
   domains: DomainScores;
   trend: number;
   age: number;
@@ -64,10 +78,13 @@ export function projectGoal({
     (a, b) => a.score - b.score || b.weight - a.weight,
   );
   const [lowest] = scoredDomains;
-  const currentScore = getWeightedMean(scoredDomains);
-  if (!lowest || currentScore === null || sumWeights(scoredDomains) < MIN_WEIGHT_PERCENT_WITH_DATA)
+  const meanScore = getWeightedMean(scoredDomains);
+  if (!lowest || meanScore === null || sumWeights(scoredDomains) < MIN_WEIGHT_PERCENT_WITH_DATA)
     return null;
 
+  const currentScore = lacksBasicAbility(goal, inputs)
+    ? Math.min(meanScore, LOW_FUNCTION_MAX_SCORE)
+    : meanScore;
   const ages = [...new Set([age, ...listDecadeAges(age), Math.max(age, goal.targetAge)])].sort(
     (a, b) => a - b,
   );
@@ -88,7 +105,9 @@ export function getTrajectoryRows(
   currentAge: number,
   canSeeAllDecades: boolean,
 ): TrajectoryRow[] {
-  const lastVisibleAge = canSeeAllDecades ? Infinity : getNextDecadeAge(currentAge);
+  // From age 100 there is no decade row, and the target age is the only future one.
+  const [nextDecadeAge = Infinity] = listDecadeAges(currentAge);
+  const lastVisibleAge = canSeeAllDecades ? Infinity : nextDecadeAge;
   return points.map((point) => ({
     age: point.age,
     point: point.age <= lastVisibleAge ? point : null,

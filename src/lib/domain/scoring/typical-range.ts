@@ -1,4 +1,4 @@
-import { sum } from 'simple-statistics';
+import { mean, sum } from 'simple-statistics';
 
 import { type AgeBand, NORM_TABLES } from '@/lib/content/norms/norm-tables';
 import type { NormMetric, Sex } from '@/lib/content/taxonomy';
@@ -83,10 +83,10 @@ export function getTypicalRanges(metric: RangeMetric, demographics: Demographics
   }
 }
 
-/** With a range for each sex, `value` is outside only when it is outside both. */
+/** With a range for each sex, it compares `value` with their mean, as the score does. */
 export function getRangePosition(value: number, ranges: readonly TypicalRange[]): RangePosition {
-  if (ranges.every(({ low }) => value < low)) return 'below';
-  return ranges.every(({ high }) => value > high) ? 'above' : 'within';
+  if (value < mean(ranges.map(({ low }) => low))) return 'below';
+  return value > mean(ranges.map(({ high }) => high)) ? 'above' : 'within';
 }
 
 /** Returns the percent of the comparison group who hold the fourth balance stage. */

@@ -6,7 +6,7 @@ import {
 import { getWeekStart, parseLocalDate } from '@/lib/domain/calendar';
 import type { CoachAnswer, CoachContext, CoachQuestion } from '@/lib/domain/coach/coach-types';
 import {
-  answerUnmatchedQuestion,
+  UNMATCHED_ANSWER,
   matchQuestion,
   requiresTemplate,
 } from '@/lib/domain/coach/match-question';
@@ -73,7 +73,7 @@ export async function answerTypedQuestion(
   const answer: CoachAnswer =
     replyText && !currentContext.safety.isPaused
       ? { sourceKey: null, nextStepKey: 'abilities', ...template, text: replyText }
-      : (question?.getAnswer(currentContext) ?? answerUnmatchedQuestion(currentContext));
+      : (question?.getAnswer(currentContext) ?? UNMATCHED_ANSWER);
   return { questionText, answer, countsTowardQuota: true };
 }
 

@@ -123,6 +123,11 @@ function answerAtRisk(context: CoachContext): CoachAnswer {
   if (!lowest)
     return answerWithTrajectory(context, [definition, 'Your goals don’t have a status yet.']);
   const { goal, headline, reasonDomain } = lowest;
+  const { trajectories, age } = context.evaluation;
+  const points = trajectories.flatMap(({ projection }) => projection?.points ?? []);
+  const atRiskAges = getTrajectoryRows(points, age, context.access.allDecades)
+    .filter(({ point }) => point?.status === 'AtRisk')
+    .map((row) => row.age);
   return headline.status === 'AtRisk'
     ? answerWithAction(context, reasonDomain, [
         definition,
@@ -132,6 +137,7 @@ function answerAtRisk(context: CoachContext): CoachAnswer {
     : answerWithTrajectory(context, [
         definition,
         `Even your lowest goal is ${STATUS_LABELS[headline.status]} at ${headline.age}.`,
+        atRiskAges.length > 0 && `The first At Risk estimate is at ${Math.min(...atRiskAges)}.`,
       ]);
 }
 

@@ -1,7 +1,6 @@
 import type { ActionDefinition } from '@/lib/content/actions/action-definition';
 import { getAction, getActionDomain } from '@/lib/content/actions/action-library';
 import { listRecentActions } from '@/lib/domain/actions/action-history';
-import { rankDomains } from '@/lib/domain/actions/domain-ranking';
 import { countDaysSince, getWeekdayIndex } from '@/lib/domain/calendar';
 import { findCurrentCheckIn } from '@/lib/domain/check-in';
 import {
@@ -15,7 +14,11 @@ import type { CoachAnswer, CoachContext, CoachQuestion } from '@/lib/domain/coac
 import { joinParagraphs } from '@/lib/domain/coach/message-text';
 import { quoteInput } from '@/lib/domain/coach/result-text';
 import type { WeeklyAction } from '@/lib/domain/entities';
-import { describeActionReason } from '@/lib/domain/explanations/action-text';
+import {
+  describeActionReason,
+  type FocusReason,
+  getFocusReason,
+} from '@/lib/domain/explanations/action-text';
 import { DOMAIN_PHRASES } from '@/lib/domain/explanations/trajectory-text';
 import { formatCount } from '@/lib/domain/format';
 import { isActionAllowed } from '@/lib/domain/safety/eligibility';
@@ -57,16 +60,12 @@ function answerAboutOpenAction(context: CoachContext, template: ActionTemplate):
   };
 }
 
-/** Rank 1 is not always the domain with the highest benefit: see `rankActions`. */
-function describeFocusChoice(weeklyAction: WeeklyAction, { evaluation }: CoachContext): string {
-  const domain = getActionDomain(weeklyAction.actionKey);
-  if (weeklyAction.isUserSelected) return 'You chose this focus yourself.';
-  if (evaluation.domains[domain] === null)
-    return 'It has no score yet, so this is a starting point that may change with your results.';
-  return rankDomains(evaluation)[0]?.domain === domain
-    ? 'Right now, it is where your effort should pay off most.'
-    : 'Staying able takes more than one area, so this one gets a turn.';
-}
+const FOCUS_EXPLANATIONS: Record<FocusReason, string> = {
+  selected: 'You chose this focus yourself.',
+  unscored: 'It has no score yet, so this is a starting point that may change with your results.',
+  highestBenefit: 'Right now, it is where your effort should pay off most.',
+  rotation: 'Staying able takes more than one area, so this one gets a turn.',
+};
 
 function answerWeeklyFocus(context: CoachContext): CoachAnswer {
   const { evaluation, records, safety } = context;
@@ -79,7 +78,7 @@ function answerWeeklyFocus(context: CoachContext): CoachAnswer {
       [
         input && quoteInput(input.metric, context),
         describeActionReason(weeklyAction, records),
-        describeFocusChoice(weeklyAction, context),
+        FOCUS_EXPLANATIONS[getFocusReason(weeklyAction, context)],
       ],
       [`Your action is “${action.title}.”`, action.benefit],
     ),
