@@ -12,7 +12,7 @@ const isHostElement = (element: ReactTestInstance) => typeof element.type === 's
 const getRole = ({ props }: ReactTestInstance) => props.role ?? props.accessibilityRole;
 const getLabel = ({ props }: ReactTestInstance) => props['aria-label'] ?? props.accessibilityLabel;
 
-function listHostAncestors({ parent }: ReactTestInstance): ReactTestInstance[] {
+export function listHostAncestors({ parent }: ReactTestInstance): ReactTestInstance[] {
   if (!parent) return [];
   return isHostElement(parent) ? [parent, ...listHostAncestors(parent)] : listHostAncestors(parent);
 }

@@ -4,8 +4,10 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
 import { AppProviders } from '@/components/shell/app-providers';
+import { DOUBLE_TAP_GUARD_MS } from '@/components/ui/double-tap-guard';
 import { useRuntime } from '@/lib/state/context';
 
+import { listHostAncestors } from './native-tree';
 import type { TestRuntime } from './test-runtime';
 import type { TestServices } from './test-services';
 
@@ -56,8 +58,16 @@ export async function renderApp(
   return { services, getPathname, unmount, runtime: onRuntime.mock.lastCall?.[0] as TestRuntime };
 }
 
+/** Finds a control, and waits out the DoubleTapGuard around it if that is still active. */
+async function waitForControl(role: string, name: Name) {
+  const control = screen.getByRole(role, { name });
+  if (listHostAncestors(control).some(({ props }) => props.pointerEvents === 'box-only'))
+    await advanceTime(DOUBLE_TAP_GUARD_MS);
+  return control;
+}
+
 export async function pressControl(role: string, name: Name) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(await waitForControl(role, name));
   await advanceTime(1);
 }
 
@@ -67,7 +77,7 @@ export function pressButton(name: Name) {
 
 /** Presses a button twice before React renders again, as a fast double tap can. */
 export async function pressTwice(name: Name) {
-  const button = screen.getByRole('button', { name });
+  const button = await waitForControl('button', name);
   act(() => {
     fireEvent.press(button);
     fireEvent.press(button);

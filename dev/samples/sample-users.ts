@@ -20,7 +20,7 @@ const FREE_USER: SampleUser = {
   sex: 'female',
   presetKeys: ['grandchildren', 'stairs', 'independence'],
   weekCount: 12,
-  checkValues: { chairStand: [13, 17], balance4: [3, 4], singleLeg: [14, 21] },
+  checkValues: { chairStand: [11, 15], balance4: [4, 4], singleLeg: [14, 21] },
 };
 
 const PRO_USER: SampleUser = {

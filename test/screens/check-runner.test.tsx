@@ -38,6 +38,13 @@ it('shows the emergency signs for a "yes" in the safety step', async () => {
   expect(app.getPathname()).toBe('/safety/emergency');
 });
 
+it('ignores the second tap of a double tap when it lands on the next step', async () => {
+  await openInstructions('chairStand');
+  await advanceTime(250);
+  fireEvent.press(screen.getByRole('button', { name: 'Start' }));
+  expect(screen.getByRole('heading', { name: 'How to do it' })).toBeOnTheScreen();
+});
+
 it('reads the instructions aloud', async () => {
   await openInstructions('chairStand');
   expect(listSpokenTexts()).toEqual([expect.stringContaining('Cross your arms on your chest')]);
@@ -165,7 +172,7 @@ describe('the single-leg stand', () => {
 
   it('ends a timing with Magic Tap and keeps it', async () => {
     await runTrial(8);
-    fireEvent(screen.getByRole('timer'), 'magicTap');
+    fireEvent(screen.getByRole('timer'), 'activate');
     await pressButton('Save result');
     expect(readResults()).toMatchObject([{ value: 12.3, valueRight: 8 }]);
   });

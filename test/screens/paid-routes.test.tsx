@@ -6,7 +6,7 @@ import { createSampleUser } from '@test/test-runtime';
 /** Each route, with a pattern for content that only Pro unlocks. */
 const PAID_CONTENT = [
   ['/', /At 80: (Strong|On Track|At Risk)/],
-  ['/', /of 3 done/],
+  ['/', /(done today[^]*){3}/],
   ['/trajectory', /\d+ at age (80|85|90)|At 80\. (Strong|On Track|At Risk)/],
   ['/areas', /Move \d+/],
   ['/areas/heart', /out of 100/],

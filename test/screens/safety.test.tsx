@@ -27,6 +27,12 @@ describe('"I fell or feel unwell"', () => {
     ]);
   });
 
+  it('asks before Back drops a "yes"', async () => {
+    await pressControl('radio', 'Any chest pain? Yes');
+    await pressButton('Back');
+    expect(screen.getByText('Exercise won’t be paused unless you continue.')).toBeOnTheScreen();
+  });
+
   it('advises rest when every answer is "no"', async () => {
     await answerSafetyQuestions();
     await pressButton('Continue');

@@ -57,7 +57,11 @@ export function ActionDetail({
       {action && definition.daysPerWeek > 1 && (
         <Section
           title="This week"
-          detail={`${action.loggedWeekdays.length} of ${definition.daysPerWeek}`}
+          detail={
+            action.state === 'done'
+              ? undefined
+              : `${action.loggedWeekdays.length} of ${definition.daysPerWeek} days`
+          }
         >
           <Card tint={icon.color}>
             <CardHeader

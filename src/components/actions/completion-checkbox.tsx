@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ColorToken } from '@/lib/theme/palettes';
 import { useTheme } from '@/lib/theme/theme';
@@ -30,14 +32,24 @@ export function CompletionCheckbox({
       onPress={() => onChange(!isChecked)}
       style={[styles.box, { borderColor: accent }, isChecked && { backgroundColor: accent }]}
     >
-      <Icon icon={Check} color={isChecked ? 'textOnPrimary' : color} size={30} />
+      {isChecked ? (
+        <Icon icon={Check} color="textOnPrimary" size={30} />
+      ) : (
+        <>
+          <Icon icon={Circle} color={color} size={20} />
+          <Text variant="chartLabel" color={color}>
+            Today
+          </Text>
+        </>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   box: {
-    width: MIN_BUTTON_HEIGHT,
+    minWidth: MIN_BUTTON_HEIGHT,
+    paddingHorizontal: 2,
     height: MIN_BUTTON_HEIGHT,
     alignItems: 'center',
     borderWidth: 2,

@@ -38,6 +38,7 @@ export function DomainRadialChart({ scores }: { scores: DomainScores }): ReactNo
       {...getImageProps(`Chart of your ability scores out of 100. ${summary.join('. ')}.`)}
       style={styles.frame}
     >
+      <View style={styles.spacer} />
       <RadialGlow color="primary" opacity={0.16} />
       <Svg
         aria-hidden
@@ -90,5 +91,7 @@ export function DomainRadialChart({ scores }: { scores: DomainScores }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '86%', maxWidth: 420, aspectRatio: 1, alignSelf: 'center', overflow: 'hidden' },
+  frame: { width: '86%', maxWidth: 420, alignSelf: 'center', overflow: 'hidden' },
+  // Yoga applies aspectRatio before maxWidth, so the two cannot be on one view.
+  spacer: { width: '100%', aspectRatio: 1 },
 });

@@ -49,6 +49,7 @@ export function TrajectoryTimeline({ nodes }: { nodes: readonly TimelineNode[] }
       )}
       style={styles.frame}
     >
+      <View style={styles.spacer} />
       <Landscape variant="banner" surface="cardBackground" />
       <ChartLine dashed points={points.slice(Math.max(0, knownCount - 1))} color="textSecondary" />
       <ChartLine points={points.slice(0, knownCount)} color="primary" strokeWidth={4} />
@@ -69,7 +70,9 @@ export function TrajectoryTimeline({ nodes }: { nodes: readonly TimelineNode[] }
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  frame: { width: '100%', aspectRatio: 2.5, minHeight: 140 },
+  // With both on one view, Yoga derives the width from the height and overflows a narrow card.
+  frame: { minHeight: 140 },
+  spacer: { width: '100%', aspectRatio: 2.5 },
   node: {
     width: 38,
     height: 38,

@@ -9,7 +9,7 @@ import { ErrorText } from '@/components/ui/error-text';
 import { type AnswerInputProps, NumberOptions } from '@/components/ui/number-options';
 import { Screen } from '@/components/ui/screen';
 import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
-import { useAndroidBack } from '@/components/ui/use-android-back';
+import { useSystemBack } from '@/components/ui/use-system-back';
 import { CHECK_IN_QUESTIONS } from '@/lib/content/check-in-questions';
 import { CHECK_IN_METRICS, type CheckInMetric } from '@/lib/content/taxonomy';
 import { findCurrentCheckIn } from '@/lib/domain/check-in';
@@ -83,7 +83,7 @@ export function CheckInForm({
   }
 
   const showPreviousStep = stepIndex > 0 ? () => showStep(stepIndex - 1) : undefined;
-  useAndroidBack(showPreviousStep);
+  useSystemBack(showPreviousStep);
 
   const safetyHint =
     user.safety.recentEvents.length > 0

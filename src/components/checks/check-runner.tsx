@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactNode, useReducer } from 'react';
 
-import { useAndroidBack } from '@/components/ui/use-android-back';
+import { useSystemBack } from '@/components/ui/use-system-back';
 import { CHECK_DEFINITIONS } from '@/lib/content/checks';
 import type { CheckType } from '@/lib/content/taxonomy';
 import {
@@ -46,7 +46,7 @@ export function CheckRunner({
       state.phase === 'instructions' ? { name: 'reset', phase: 'safety' } : { name: 'discard' },
     );
   const onBack = state.phase === 'safety' ? undefined : showPreviousStep;
-  useAndroidBack(onBack);
+  useSystemBack(onBack);
 
   return (
     <Step

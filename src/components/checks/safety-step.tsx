@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 
 import { CheckIllustration, type CheckScene } from '@/components/illustrations/check-illustration';
@@ -8,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { CardHeader } from '@/components/ui/card-header';
 import { ErrorText } from '@/components/ui/error-text';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { TextList } from '@/components/ui/text-list';
@@ -36,7 +38,11 @@ export function SafetyStep({
   navigationBar,
   onSave,
 }: RunnerStepProps): ReactNode {
-  const { hasRecentAnswers } = useUser().safety;
+  const { safety, eligibility } = useUser();
+  const { hasRecentAnswers } = safety;
+  const needsSupervision =
+    (type === 'balance4' || type === 'singleLeg') &&
+    (safety.recentEvents.length > 0 || eligibility.limitations.includes('walkingAid'));
   const [answers, setAnswers] = useState<Partial<SafetyAnswers>>({});
   const [showsError, setShowsError] = useState(false);
   const { summary, safetyAdvice } = CHECK_DEFINITIONS[type];
@@ -70,6 +76,14 @@ export function SafetyStep({
         <Section title="In the last 7 days">
           <SafetyQuestions answers={answers} onChange={setAnswers} />
         </Section>
+      )}
+      {needsSupervision && (
+        <Notice
+          icon={Users}
+          color="critical"
+          title="Only with someone beside you"
+          message="This check asks you to let go of all support. If you are alone, leave it for another day."
+        />
       )}
       <Card>
         <CardHeader icon={ShieldCheck} title="Set up safely" />

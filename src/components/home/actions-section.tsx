@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { sum } from 'simple-statistics';
 
 import { ActionCard } from '@/components/actions/action-card';
 import { Section } from '@/components/ui/section';
@@ -6,13 +7,15 @@ import { getAction } from '@/lib/content/actions/action-library';
 import type { WeeklyAction } from '@/lib/domain/entities';
 import { useUser } from '@/lib/state/context';
 
-/** Counts days for a single action, and completed actions for several. */
 function formatProgress(actions: readonly WeeklyAction[]): string {
-  const [action, ...others] = actions;
-  const doneCount = actions.filter(({ state }) => state === 'done').length;
-  if (!action || doneCount === actions.length) return 'Done';
-  if (others.length > 0) return `${doneCount} of ${actions.length} done`;
-  return `${action.loggedWeekdays.length} of ${getAction(action.actionKey).daysPerWeek}`;
+  if (actions.every(({ state }) => state === 'done')) return 'Done';
+  const loggedCount = sum(actions.map(({ loggedWeekdays }) => loggedWeekdays.length));
+  const targetCount = sum(
+    actions.map(({ actionKey, state, loggedWeekdays }) =>
+      state === 'done' ? loggedWeekdays.length : getAction(actionKey).daysPerWeek,
+    ),
+  );
+  return `${loggedCount} of ${targetCount} done`;
 }
 
 export function ActionsSection(): ReactNode {

@@ -26,10 +26,12 @@ export function OutlookCard(): ReactNode {
   const allRows = outlook
     ? getTrajectoryRows(outlook.points, evaluation.age, canSeeAllDecades)
     : [evaluation.age, ...listDecadeAges(evaluation.age)].map((age) => ({ age, point: null }));
-  const nodes = allRows.slice(0, canSeeAllDecades ? 4 : 3).map(({ age, point }): TimelineNode => ({
-    label: formatAgeLabel(age, evaluation.age),
-    state: point?.status ?? (outlook ? 'locked' : 'unknown'),
-  }));
+  const nodes = allRows
+    .filter((row, index) => index < 3 || (canSeeAllDecades && row === allRows.at(-1)))
+    .map(({ age, point }): TimelineNode => ({
+      label: formatAgeLabel(age, evaluation.age),
+      state: point?.status ?? (outlook ? 'locked' : 'unknown'),
+    }));
 
   const headline = outlook ? formatOutlookHeadline(outlook) : 'Your path starts here';
   const detail = outlook

@@ -6,12 +6,22 @@ import { navigateToDomain } from '@/components/ui/navigation';
 import { Section } from '@/components/ui/section';
 import { getActionDomain } from '@/lib/content/actions/action-library';
 import { DOMAIN_LABELS } from '@/lib/content/labels';
-import { describePriority } from '@/lib/domain/explanations/action-text';
+import {
+  describePriority,
+  type FocusReason,
+  getFocusReason,
+} from '@/lib/domain/explanations/action-text';
 import { useUser } from '@/lib/state/context';
+
+const FOCUS_SUBTITLES: Partial<Record<FocusReason, string>> = {
+  selected: 'You chose it for this week',
+  rotation: 'It gets a turn this week',
+};
 
 /** The domain of the action with rank 1. Renders nothing during a pause. */
 export function PrioritySection(): ReactNode {
-  const { actions, records, safety } = useUser();
+  const user = useUser();
+  const { actions, records, safety } = user;
   const [firstAction] = actions;
   if (!firstAction || safety.isPaused) return null;
 
@@ -21,7 +31,10 @@ export function PrioritySection(): ReactNode {
       <ListCard
         {...DOMAIN_ICONS[domain]}
         title={DOMAIN_LABELS[domain]}
-        subtitle={describePriority(domain, records.goals)}
+        subtitle={
+          FOCUS_SUBTITLES[getFocusReason(firstAction, user)] ??
+          describePriority(domain, records.goals)
+        }
         onPress={() => navigateToDomain(domain)}
       />
     </Section>

@@ -28,19 +28,32 @@ const SUBMIT_LABEL = 'See what changes';
 function SubmitButton({ changeKeys }: { changeKeys: BehaviorChangeKey[] }): ReactNode {
   const hasAccess = useAppState((state) => state.access.scenario);
   const executeScenario = useCommand(runScenario);
-  const [hasEmptySubmit, setHasEmptySubmit] = useState(false);
-  const isEmpty = changeKeys.length === 0;
+  const isPro = useAppState((state) => state.isPro);
+  const { goals } = useUser().records;
+  const [showsError, setShowsError] = useState(false);
+  const helpsGoal = changeKeys.some((key) =>
+    goals.some(({ linkedDomains }) => linkedDomains.includes(BEHAVIOR_CHANGES[key].domain)),
+  );
+  const isValid = isPro ? changeKeys.length > 0 : helpsGoal;
   if (!hasAccess) return <UpgradeButton feature="scenario" label={SUBMIT_LABEL} />;
 
   function submitScenario(): void {
-    setHasEmptySubmit(isEmpty);
-    if (!isEmpty && executeScenario(changeKeys).ok)
+    setShowsError(!isValid);
+    if (isValid && executeScenario(changeKeys).ok)
       router.navigate(`/scenario/result?changes=${changeKeys.join(',')}`);
   }
 
   return (
     <>
-      {hasEmptySubmit && isEmpty && <ErrorText message="Pick at least one habit." />}
+      {showsError && !isValid && (
+        <ErrorText
+          message={
+            changeKeys.length === 0
+              ? 'Pick at least one habit.'
+              : 'To make your free try count, add a habit that helps one of your goals.'
+          }
+        />
+      )}
       <Button label={SUBMIT_LABEL} onPress={submitScenario} />
     </>
   );

@@ -59,6 +59,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             label={label}
             aria-selected={index === activeIndex}
+            // iOS has no trait for the tab role.
+            accessibilityHint={`Tab ${index + 1} of ${TABS.length}`}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}

@@ -12,6 +12,8 @@ export function ThemedStack({ children }: PropsWithChildren): ReactNode {
     <Stack
       screenOptions={{
         headerShown: false,
+        // On iOS 26 a swipe anywhere would go back, also from a slider or an unsteady press.
+        fullScreenGestureEnabled: false,
         animation,
         contentStyle: { backgroundColor: colors.background },
       }}

@@ -17,10 +17,13 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { DOMAIN_LABELS, LOCKED_LABEL, NO_DATA_LABEL, STATUS_LABELS } from '@/lib/content/labels';
 import type { Goal } from '@/lib/domain/entities';
-import { describeStatusReason, formatAgeLabel } from '@/lib/domain/explanations/trajectory-text';
-import { formatList } from '@/lib/domain/format';
+import {
+  describeEstimateBasis,
+  describeStatusReason,
+  formatAgeLabel,
+} from '@/lib/domain/explanations/trajectory-text';
 import { getGoalTitle } from '@/lib/domain/goals/goal-rules';
-import { listMissingDomains, listMissingSteps } from '@/lib/domain/input-steps';
+import { listMissingSteps } from '@/lib/domain/input-steps';
 import type { GoalProjection, GoalTrajectory } from '@/lib/domain/scoring/evaluation';
 import { getTrajectoryRows } from '@/lib/domain/scoring/trajectory';
 import { useAppState, useUser } from '@/lib/state/context';
@@ -34,15 +37,17 @@ function ProjectionDetails({
   goal: Goal;
   projection: GoalProjection;
 }): ReactNode {
-  const currentAge = useUser().evaluation.age;
+  const { age: currentAge, domains } = useUser().evaluation;
   const canSeeAllDecades = useAppState((state) => state.access.allDecades);
   const rows = getTrajectoryRows(projection.points, currentAge, canSeeAllDecades);
   const visiblePoints = rows.flatMap(({ point }) => point ?? []);
-  const { reasonDomain } = projection;
+  const { reasonDomain, trend } = projection;
+  const basis = describeEstimateBasis(goal, trend, domains);
 
   return (
     <>
       <TrajectoryChart ages={rows.map(({ age }) => age)} points={visiblePoints} />
+      {basis ? <Text variant="secondary">{basis}</Text> : null}
       {rows.map(({ age, point }) => {
         const label =
           formatAgeLabel(age, currentAge) + (age === goal.targetAge ? ', your target' : '');
@@ -80,15 +85,12 @@ function ProjectionDetails({
 function MissingDataDetails({ goal }: { goal: Goal }): ReactNode {
   const { domains } = useUser().evaluation;
   const [nextStep] = listMissingSteps(goal, domains);
-  const missingLabels = listMissingDomains(goal, domains).map((domain) =>
-    DOMAIN_LABELS[domain].toLowerCase(),
-  );
   return (
     <>
       <Row>
         <Chip icon={CircleDashed} label={NO_DATA_LABEL} />
       </Row>
-      <Text variant="secondary">{`Still to measure: ${formatList(missingLabels)}.`}</Text>
+      <Text variant="secondary">{describeEstimateBasis(goal, 0, domains)}</Text>
       {nextStep && <InputStepButton step={nextStep} />}
     </>
   );

@@ -5,6 +5,7 @@ import type { ColorToken } from '@/lib/theme/palettes';
 import { useTheme } from '@/lib/theme/theme';
 
 import { Column } from './column';
+import { DoubleTapGuard } from './double-tap-guard';
 import { IconTile } from './icon-tile';
 import { NavigationBar, type NavigationBarProps } from './navigation-bar';
 import { ScreenFrame, type ScreenFrameProps } from './screen-frame';
@@ -29,12 +30,17 @@ export function Screen({
   color,
   onBack,
   step,
+  footer,
   children,
   ...frameProps
 }: ScreenProps): ReactNode {
   const { isLargeText } = useTheme();
   return (
-    <ScreenFrame header={<NavigationBar onBack={onBack} step={step} />} {...frameProps}>
+    <ScreenFrame
+      header={<NavigationBar onBack={onBack} step={step} />}
+      footer={footer ? <DoubleTapGuard>{footer}</DoubleTapGuard> : null}
+      {...frameProps}
+    >
       {icon && !isLargeText && <IconTile icon={icon} color={color} size={64} />}
       {title ? (
         <Column gap="xs">

@@ -3,7 +3,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStylesHook } from '@/lib/theme/theme';
+import { createStylesHook, useTheme } from '@/lib/theme/theme';
 
 import { Column } from './column';
 import { IconButton } from './icon-button';
@@ -18,6 +18,7 @@ interface TabScreenProps extends Pick<ScreenFrameProps, 'footer' | 'scrollRef' |
 /** A tab's screen, whose header opens Settings. */
 export function TabScreen({ title, subtitle, children, ...frameProps }: TabScreenProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <ScreenFrame isTab {...frameProps}>
       <View style={styles.header}>
@@ -25,7 +26,9 @@ export function TabScreen({ title, subtitle, children, ...frameProps }: TabScree
           <Text role="heading" variant="title">
             {title}
           </Text>
-          <Text color="textSecondary">{subtitle}</Text>
+          <Text variant={isLargeText ? 'secondary' : 'body'} color="textSecondary">
+            {subtitle}
+          </Text>
         </Column>
         <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
       </View>

@@ -1,9 +1,14 @@
 import type { ReactNode, Ref } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 
 import type { ColorToken } from '@/lib/theme/palettes';
 import { useTheme } from '@/lib/theme/theme';
-import { TEXT_VARIANTS, type TextVariant } from '@/lib/theme/typography';
+import { FONT_FAMILIES, TEXT_VARIANTS, type TextVariant } from '@/lib/theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,18 +25,32 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { maxFontSizeMultiplier, ...font } = TEXT_VARIANTS[variant];
+  // Android caps the font size but not the line height.
+  const needsNaturalLineHeight =
+    Platform.OS === 'android' && fontScale > (maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[styles.text, font, { color: colors[color] }, centered && styles.centered, style]}
+      style={[
+        styles.text,
+        font.fontFamily !== FONT_FAMILIES.mono && styles.shrinkable,
+        font,
+        needsNaturalLineHeight && styles.naturalLineHeight,
+        { color: colors[color] },
+        centered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { maxWidth: '100%' },
+  // Not for figures: Yoga shrinks text below its longest word, which would split the digits.
+  shrinkable: { flexShrink: 1 },
+  naturalLineHeight: { lineHeight: undefined },
   centered: { textAlign: 'center' },
 });

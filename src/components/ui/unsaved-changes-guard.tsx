@@ -6,6 +6,7 @@ import { ConfirmSheet } from './confirm-sheet';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
+  message?: string;
   /** True from the moment that the form saved, which is before `hasChanges` can render as false. */
   isSavedRef: RefObject<boolean>;
 }
@@ -13,6 +14,7 @@ interface UnsavedChangesGuardProps {
 /** Asks before Back, a swipe or Android Back leaves a form with unsaved input. */
 export function UnsavedChangesGuard({
   hasChanges,
+  message = 'What you entered here will be lost.',
   isSavedRef,
 }: UnsavedChangesGuardProps): ReactNode {
   const navigation = useNavigation();
@@ -27,7 +29,7 @@ export function UnsavedChangesGuard({
   return (
     <ConfirmSheet
       title="Leave without saving?"
-      message="What you entered here will be lost."
+      message={message}
       confirmLabel="Leave"
       cancelLabel="Stay here"
       onConfirm={() => {

@@ -6,6 +6,7 @@ const ROW_MIN_SCALED_WIDTH = 280;
 const LARGE_TEXT_MIN_SCALE = 1.8;
 
 export interface Layout {
+  fontScale: number;
   hasSideRail: boolean;
   hasTwoPanes: boolean;
   /** Rows become columns, decoration is omitted and a pinned footer scrolls with the content. */
@@ -22,6 +23,7 @@ export function getLayout(windowWidth: number, fontScale: number): Layout {
   const phoneGutter = isLargeText ? 10 : 18;
   const tabletGutter = isWide ? 36 : 28;
   return {
+    fontScale,
     hasSideRail,
     hasTwoPanes: isWide && !isLargeText,
     isLargeText,

@@ -3,20 +3,20 @@ import { clickControls, type Scene } from '@test/layout/scene';
 const ACTION_CARD = /minutes, /;
 
 export const scenes: Scene[] = [
-  { name: 'detail', sample: 'pro', prepare: (page) => clickControls(page, ACTION_CARD) },
+  { name: 'detail', sample: 'free', prepare: (page) => clickControls(page, ACTION_CARD) },
   {
     name: 'decline',
-    sample: 'pro',
+    sample: 'free',
     prepare: (page) => clickControls(page, ACTION_CARD, 'Not for me', 'It hurts', 'Knee'),
   },
   {
     name: 'swapped',
-    sample: 'pro',
+    sample: 'free',
     prepare: (page) => clickControls(page, ACTION_CARD, 'Not for me', 'Too hard', 'Swap it'),
   },
   {
     name: 'week-complete',
-    sample: 'pro',
+    sample: 'free',
     prepare: (page) => clickControls(page, ACTION_CARD, 'Done this week'),
   },
   { name: 'doctor', sample: 'paused', path: '/action/talk-to-doctor' },

@@ -11,21 +11,25 @@ import { TabScreen } from '@/components/ui/tab-screen';
 import { TwoPanes } from '@/components/ui/two-panes';
 import { formatDate } from '@/lib/domain/format';
 import { useAppState, useUser } from '@/lib/state/context';
+import { useTheme } from '@/lib/theme/theme';
 
 export default function HomeScreen(): ReactNode {
   const today = useAppState((state) => state.today);
   const dayPeriod = useAppState((state) => state.dayPeriod);
+  const { isLargeText } = useTheme();
   const { isPaused } = useUser().safety;
 
   return (
     <TabScreen title={`Good ${dayPeriod}`} subtitle={formatDate(today, 'weekdayMonthDay')}>
+      {/* Under the actions, it would be several screens down at large text sizes. */}
+      {isLargeText && <ReportSafetyButton />}
       {isPaused ? (
         <TwoPanes
           start={
             <>
               <SafetyBanner />
               <ActionsSection />
-              <ReportSafetyButton />
+              {!isLargeText && <ReportSafetyButton />}
             </>
           }
           end={
@@ -48,7 +52,7 @@ export default function HomeScreen(): ReactNode {
           end={
             <>
               <ActionsSection />
-              <ReportSafetyButton />
+              {!isLargeText && <ReportSafetyButton />}
               <SafetyBanner />
               <FollowUpCards />
             </>

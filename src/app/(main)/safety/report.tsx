@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { CallButton } from '@/components/safety/call-button';
 import { SafetyQuestions, UNANSWERED_SAFETY_MESSAGE } from '@/components/safety/safety-questions';
@@ -11,6 +11,7 @@ import { navigateBack } from '@/components/ui/navigation';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { UnsavedChangesGuard } from '@/components/ui/unsaved-changes-guard';
 import type { SafetyAnswers } from '@/lib/domain/entities';
 import { completeSafetyAnswers } from '@/lib/domain/safety/safety-answers';
 import { saveSafetyAnswers } from '@/lib/state/commands/safety';
@@ -19,14 +20,18 @@ import { useSubmitCommand } from '@/lib/state/use-command';
 export default function SafetyReportScreen(): ReactNode {
   const [answers, setAnswers] = useState<Partial<SafetyAnswers>>({});
   const [status, setStatus] = useState<'editing' | 'incomplete' | 'noEvent'>('editing');
-  const submit = useSubmitCommand(saveSafetyAnswers, (hasSafetyEvent) =>
-    hasSafetyEvent ? router.replace('/safety/emergency') : setStatus('noEvent'),
-  );
+  const isSavedRef = useRef(false);
+  const submit = useSubmitCommand(saveSafetyAnswers, (hasSafetyEvent) => {
+    isSavedRef.current = true;
+    if (hasSafetyEvent) router.replace('/safety/emergency');
+    else setStatus('noEvent');
+  });
+  const hasYesAnswer = Object.values(answers).includes(true);
   const completeAnswers = completeSafetyAnswers(answers);
 
   if (status === 'noEvent') {
     return (
-      <Screen footer={<Button label="Done" onPress={navigateBack} />}>
+      <Screen key={status} footer={<Button label="Done" onPress={navigateBack} />}>
         <EmptyState
           icon={HeartHandshake}
           title="Take it easy today"
@@ -65,7 +70,12 @@ export default function SafetyReportScreen(): ReactNode {
       }
     >
       <SafetyQuestions answers={answers} onChange={setAnswers} />
-      {!Object.values(answers).includes(true) && (
+      <UnsavedChangesGuard
+        hasChanges={hasYesAnswer}
+        isSavedRef={isSavedRef}
+        message="Exercise won’t be paused unless you continue."
+      />
+      {!hasYesAnswer && (
         <Section title="If this is an emergency">
           <CallButton line="emergency" />
         </Section>
