@@ -15,6 +15,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: platform === 'android' ? PLATFORM_INDEPENDENT_PATHS : [],
+    // Global lookups are slow in Jest's sandbox, and these dominate in Drizzle and React.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Reflect', 'String', 'Symbol'],
     setupFilesAfterEnv: ['./test/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
@@ -31,6 +33,8 @@ function createProject(platform) {
 module.exports = {
   // With a cold cache, the first render of a suite transforms every route.
   testTimeout: 180_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [createProject('ios'), createProject('android')],
 };

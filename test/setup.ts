@@ -17,3 +17,6 @@ const logWarning = console.warn;
 console.warn = (message, ...details) => {
   if (!HANDLED_FAILURE_PATTERN.test(message)) logWarning(message, ...details);
 };
+
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;

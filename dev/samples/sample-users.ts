@@ -19,7 +19,7 @@ const FREE_USER: SampleUser = {
   age: 64,
   sex: 'female',
   presetKeys: ['grandchildren', 'stairs', 'independence'],
-  weekCount: 12,
+  weekCount: 11,
   checkValues: { chairStand: [11, 15], balance4: [4, 4], singleLeg: [14, 21] },
 };
 

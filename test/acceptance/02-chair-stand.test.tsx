@@ -18,7 +18,7 @@ describe('after a 72-year-old woman enters 12 stands', () => {
   });
 
   it('gives strength a score', () => {
-    expect(screen.getByRole('button', { name: /^Strength\. 45 \(out of 100\)/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Strength\. 45\./ })).toBeOnTheScreen();
   });
 
   it('shows the norm range with its source', () => {

@@ -28,7 +28,12 @@ export function ScoreCard({
 }: ScoreCardProps): ReactNode {
   return (
     <Card
-      label={joinLabel(title, score === null ? NO_DATA_LABEL : `${score} (out of 100)`, reason)}
+      label={joinLabel(
+        title,
+        String(score ?? NO_DATA_LABEL),
+        reason,
+        score !== null && 'Scored out of 100',
+      )}
       onPress={onPress}
     >
       <Row>

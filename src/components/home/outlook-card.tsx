@@ -53,11 +53,11 @@ export function OutlookCard(): ReactNode {
       >
         {outlook ? (
           <Text variant={variant}>
-            {outlook.prefix}{' '}
+            {`${outlook.prefix} `}
             <Text variant={variant} color={outlook.status}>
               {STATUS_LABELS[outlook.status]}
-            </Text>{' '}
-            {outlook.suffix}
+            </Text>
+            {` ${outlook.suffix}`}
           </Text>
         ) : (
           <Text variant={variant}>{headline}</Text>
