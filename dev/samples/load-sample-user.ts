@@ -39,7 +39,7 @@ function recordInputs(runtime: Runtime, sample: SampleUser, weekIndex: number): 
     social: getAnswer(4.3, 0.7),
     mood: getAnswer(4, 0.9),
   });
-  if (weekIndex > 0 && (sample.weekCount - weekIndex) % 4 !== 0) return;
+  if (weekIndex % 4 !== 0) return;
 
   for (const type of CHECK_TYPES) {
     const [first, latest] = sample.checkValues[type] ?? [];

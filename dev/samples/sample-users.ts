@@ -19,8 +19,8 @@ const FREE_USER: SampleUser = {
   age: 64,
   sex: 'female',
   presetKeys: ['grandchildren', 'stairs', 'independence'],
-  weekCount: 11,
-  checkValues: { chairStand: [11, 15], balance4: [4, 4], singleLeg: [14, 21] },
+  weekCount: 12,
+  checkValues: { chairStand: [15, 17], balance4: [4, 4], singleLeg: [14, 21] },
 };
 
 const PRO_USER: SampleUser = {

@@ -62,8 +62,13 @@ export default function WelcomeScreen(): ReactNode {
   );
 }
 
-const useStyles = createStylesHook(({ gutter }) => ({
-  screen: { flexGrow: 1, gap: SPACING.sm },
+const useStyles = createStylesHook(({ gutter, hasTwoPanes }) => ({
+  screen: { flexGrow: 1, flexDirection: hasTwoPanes ? 'row' : 'column', gap: SPACING.sm },
   illustration: { flexGrow: 1, minHeight: 260 },
-  content: { width: '100%', maxWidth: 680, alignSelf: 'center', paddingHorizontal: gutter },
+  content: {
+    width: hasTwoPanes ? '42%' : '100%',
+    maxWidth: 680,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+  },
 }));

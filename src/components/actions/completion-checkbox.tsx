@@ -1,14 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { ColorToken } from '@/lib/theme/palettes';
-import { useTheme } from '@/lib/theme/theme';
-import { MIN_BUTTON_HEIGHT, RADII } from '@/lib/theme/tokens';
+import { createStylesHook, useTheme } from '@/lib/theme/theme';
+import { MIN_BUTTON_HEIGHT, RADII, SPACING } from '@/lib/theme/tokens';
 
 interface CompletionCheckboxProps {
   label: string;
@@ -23,36 +22,36 @@ export function CompletionCheckbox({
   isChecked,
   onChange,
 }: CompletionCheckboxProps): ReactNode {
-  const accent = useTheme().colors[color];
+  const styles = useStyles();
+  const { colors, isLargeText } = useTheme();
+  const contentColor = isChecked ? 'textOnPrimary' : color;
   return (
     <Touchable
       role="checkbox"
       label={label}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={[styles.box, { borderColor: accent }, isChecked && { backgroundColor: accent }]}
+      style={[
+        styles.box,
+        { borderColor: colors[color] },
+        isChecked && { backgroundColor: colors[color] },
+      ]}
     >
-      {isChecked ? (
-        <Icon icon={Check} color="textOnPrimary" size={30} />
-      ) : (
-        <>
-          <Icon icon={Circle} color={color} size={20} />
-          <Text variant="chartLabel" color={color}>
-            Today
-          </Text>
-        </>
-      )}
+      <Icon icon={isChecked ? Check : Plus} color={contentColor} size={isLargeText ? 40 : 22} />
+      <Text variant={isLargeText ? 'button' : 'chartLabel'} color={contentColor}>
+        Today
+      </Text>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ isLargeText }) => ({
   box: {
-    minWidth: MIN_BUTTON_HEIGHT,
-    paddingHorizontal: 2,
-    height: MIN_BUTTON_HEIGHT,
+    ...(isLargeText && { alignSelf: 'stretch', flexDirection: 'row', gap: SPACING.sm }),
+    minHeight: MIN_BUTTON_HEIGHT,
     alignItems: 'center',
+    padding: 5,
     borderWidth: 2,
     borderRadius: RADII.control,
   },
-});
+}));

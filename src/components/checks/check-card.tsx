@@ -22,6 +22,7 @@ import type { CheckType } from '@/lib/content/taxonomy';
 import { formatDatedResult } from '@/lib/domain/explanations/check-text';
 import { type CheckRestriction, getCheckRestriction } from '@/lib/domain/safety/eligibility';
 import { useUser } from '@/lib/state/context';
+import { useTheme } from '@/lib/theme/theme';
 
 const RESTRICTION_LABELS: Record<CheckRestriction, string> = {
   paused: 'Paused',
@@ -31,6 +32,7 @@ const RESTRICTION_LABELS: Record<CheckRestriction, string> = {
 
 export function CheckCard({ type, isDue }: { type: CheckType; isDue: boolean }): ReactNode {
   const { records, safety } = useUser();
+  const { isLargeText } = useTheme();
   const result = records.latestCheckResults[type];
   const restriction = getCheckRestriction(type, records, safety);
   const title = CHECK_LABELS[type];
@@ -50,7 +52,7 @@ export function CheckCard({ type, isDue }: { type: CheckType; isDue: boolean }):
             {...METRIC_ICONS[type]}
             title={title}
             subtitle={subtitle}
-            trailing={<Icon icon={ChevronRight} />}
+            trailing={!isLargeText && <Icon icon={ChevronRight} />}
           />
           {chipLabel ? (
             <Row>

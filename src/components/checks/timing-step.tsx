@@ -86,7 +86,7 @@ export function TimingStep({ state, dispatch, navigationBar }: RunnerStepProps):
       ) : (
         <Screen {...navigationBar} title={title} subtitle={instruction} footer={footer}>
           {type === 'chairStand' && height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && (
-            <Card>
+            <Card style={styles.illustration}>
               <TrialIllustration {...state} />
             </Card>
           )}
@@ -103,6 +103,7 @@ export function TimingStep({ state, dispatch, navigationBar }: RunnerStepProps):
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  illustration: { width: '100%', maxWidth: 360, alignSelf: 'center' },
   timer: { flexGrow: 1, justifyContent: 'center' },
   cueStatus: { justifyContent: 'center' },
   largeButton: { minHeight: 140 },

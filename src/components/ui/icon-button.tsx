@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 
-import { createStylesHook } from '@/lib/theme/theme';
+import { createStylesHook, useTheme } from '@/lib/theme/theme';
 import { MIN_BUTTON_HEIGHT, RADII } from '@/lib/theme/tokens';
 
 import { Icon } from './icon';
@@ -14,12 +14,17 @@ interface IconButtonProps extends Pick<TouchableProps, 'label' | 'onPress' | 'di
 
 export function IconButton({ icon, filled = false, ...props }: IconButtonProps): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <Touchable
       style={[styles.button, filled && styles.filled, props.disabled && styles.disabled]}
       {...props}
     >
-      <Icon icon={icon} color={filled ? 'textPrimary' : 'textSecondary'} size={26} />
+      <Icon
+        icon={icon}
+        color={filled ? 'textPrimary' : 'textSecondary'}
+        size={isLargeText ? 40 : 26}
+      />
     </Touchable>
   );
 }

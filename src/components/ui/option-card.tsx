@@ -57,10 +57,7 @@ export function OptionCard({
           <IconTile icon={icon} color={disabled ? 'textSecondary' : color} size={44} />
         )}
         <Column gap="none" fill>
-          <Text
-            variant={isLargeText ? 'cardTitle' : 'bodyStrong'}
-            color={disabled ? 'textSecondary' : 'textPrimary'}
-          >
+          <Text variant="bodyStrong" color={disabled ? 'textSecondary' : 'textPrimary'}>
             {title}
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}

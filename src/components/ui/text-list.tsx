@@ -30,7 +30,7 @@ export function TextList({ items, numbered = false, color = 'primary' }: TextLis
             <View
               style={[styles.badge, { backgroundColor: applyOpacity(colors[color], TINT_OPACITY) }]}
             >
-              <Text variant="chartNumber" color={color}>
+              <Text variant="numberSmall" color={color}>
                 {index + 1}
               </Text>
             </View>
@@ -54,8 +54,9 @@ export function TextList({ items, numbered = false, color = 'primary' }: TextLis
 
 const styles = StyleSheet.create({
   badge: {
-    width: 30,
-    height: 30,
+    minWidth: 30,
+    paddingHorizontal: 10,
+    minHeight: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,

@@ -22,7 +22,7 @@ const VARIANTS = {
   headline: { fontFamily: heading, fontSize: 25, lineHeight: 31, maxFontSizeMultiplier: 1.9 },
   cardTitle: { fontFamily: heading, fontSize: 20, lineHeight: 25, maxFontSizeMultiplier: 2.4 },
   body: { fontFamily: body, fontSize: 18, lineHeight: 25 },
-  bodyStrong: { fontFamily: bodyStrong, fontSize: 18, lineHeight: 24 },
+  bodyStrong: { fontFamily: bodyStrong, fontSize: 18, lineHeight: 24, maxFontSizeMultiplier: 2.8 },
   secondary: { fontFamily: body, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: bodyStrong, fontSize: 17, lineHeight: 22, maxFontSizeMultiplier: 2.8 },
   button: { fontFamily: bodyStrong, fontSize: 19, lineHeight: 24, maxFontSizeMultiplier: 2.6 },

@@ -8,6 +8,13 @@ export const scenes: Scene[] = [
     path: '/safety/report',
     prepare: (page) => clickControls(page, 'Have you had a fall? Yes'),
   },
+  {
+    name: 'report-no-event',
+    sample: 'free',
+    path: '/safety/report',
+    prepare: (page) =>
+      clickControls(page, /fall\? No$/, /pain\? No$/, /fainted\? No$/, /feel\? No$/, 'Continue'),
+  },
   { name: 'emergency', sample: 'paused', path: '/safety/emergency' },
   {
     name: 'end-pause',
