@@ -1,10 +1,12 @@
 // A fixed zone west of UTC with daylight saving time exposes code that confuses local and UTC dates.
 process.env.TZ = 'America/Chicago';
 
-/** Tests that import no platform code. They run on the iOS preset only. */
+/** Tests that reach no platform branch in the app's code. They run on the iOS preset only. */
 const PLATFORM_INDEPENDENT_PATHS = [
   '<rootDir>/src/lib/(content|db|domain|reports|theme)/',
+  '<rootDir>/src/components/',
   '<rootDir>/test/(commands|native)/',
+  '<rootDir>/test/screens/(?!check-in|check-runner|route-accessibility)',
 ];
 
 /** @param {'ios' | 'android'} platform */

@@ -18,7 +18,8 @@ function findChromium() {
 module.exports = defineConfig({
   testDir: 'test/layout',
   fullyParallel: true,
-  workers: 2,
+  // One more than two cores, because a scene spends part of its time waiting for timers.
+  workers: 3,
   timeout: 300_000,
   reporter: 'dot',
   use: {
@@ -28,7 +29,7 @@ module.exports = defineConfig({
   },
   webServer: {
     // A static export loads several times faster than the development server's bundle.
-    command: `npx expo export dev --platform web && npx sirv dev/dist --single --quiet --maxage 3600 --port ${PORT}`,
+    command: `npx expo export dev --platform web --no-minify && npx sirv dev/dist --single --quiet --maxage 3600 --port ${PORT}`,
     port: PORT,
     timeout: 600_000,
     env: {

@@ -30,6 +30,9 @@ export interface UserOptions {
   isPro?: boolean;
 }
 
+/** Each sample's history is replayed once per test file. */
+const sampleDatabases = new Map<string, Uint8Array>();
+
 /** A fresh install. */
 export async function createEmptyRuntime() {
   return createRuntime(await createTestServices()) as TestRuntime;
@@ -79,8 +82,16 @@ export async function createAssessedUser(options: UserOptions = {}) {
 
 /** One of the dev menu's users. A smaller `weekCount` makes it faster. */
 export async function createSampleUser(sampleKey: SampleKey, overrides: Partial<SampleUser> = {}) {
-  const runtime = await createEmptyRuntime();
-  loadSampleUser(runtime, runtime.services, { ...SAMPLE_USERS[sampleKey], ...overrides });
+  const sample = { ...SAMPLE_USERS[sampleKey], ...overrides };
+  const cacheKey = JSON.stringify(sample);
+  if (!sampleDatabases.has(cacheKey)) {
+    const source = await createEmptyRuntime();
+    loadSampleUser(source, source.services, sample);
+    sampleDatabases.set(cacheKey, source.services.sqlite.export());
+  }
+  const services = await createTestServices(sampleDatabases.get(cacheKey)?.slice());
+  const runtime = createRuntime(services) as TestRuntime;
+  if (sample.isPro) setSubscription(runtime, services, true);
   return runtime;
 }
 

@@ -28,7 +28,9 @@ function findAxeViolations(page: Page) {
 }
 
 for (const scene of SCENES) {
-  test(`${scene.name} has no layout fault or axe violation at any size`, async ({ openScene }) => {
+  test(`${scene.name} has no layout fault at any size, and no axe violation`, async ({
+    openScene,
+  }) => {
     const page = await openScene(scene, DEVICES[0]);
     await page.addScriptTag({ content: axe.source });
 
@@ -39,8 +41,11 @@ for (const scene of SCENES) {
       const layoutFaults = await page.evaluate(findLayoutFaults, {
         allowsBrokenWords: device.fontScale === LARGEST_FONT_SCALE,
       });
+      // The app has two layouts, normal and large text, and the first and last device cover both.
+      const needsAxe = device === DEVICES[0] || device === DEVICES.at(-1);
+      const violations = needsAxe ? await findAxeViolations(page) : [];
       faults.push(
-        ...[...layoutFaults, ...(await findAxeViolations(page))].map(
+        ...[...layoutFaults, ...violations].map(
           (fault) => `${device.width} dp, ${device.fontScale}x: ${fault}`,
         ),
       );
