@@ -29,7 +29,8 @@ module.exports = defineConfig({
   },
   webServer: {
     // A static export loads several times faster than the development server's bundle.
-    command: `npx expo export dev --platform web --no-minify && npx sirv dev/dist --single --quiet --maxage 3600 --port ${PORT}`,
+    command: `npx expo export --platform web --no-minify && npx sirv dist --single --quiet --maxage 3600 --port ${PORT}`,
+    cwd: 'dev',
     port: PORT,
     timeout: 600_000,
     env: {
